@@ -1,0 +1,1 @@
+"""The Wareboard community server."""

@@ -1,0 +1,21 @@
+from typing import Literal
+
+from apiflask import APIBlueprint
+from sqlalchemy import select
+
+from wareboard.extensions import db
+from wareboard.schemas.base import Schema
+
+blueprint = APIBlueprint("health", __name__)
+
+
+class Health(Schema):
+    status: Literal["ok"]
+
+
+@blueprint.get("/health")
+@blueprint.output(Health)
+def get_health() -> Health:
+    """Check that the server and its database respond."""
+    db.session.execute(select(1))
+    return Health(status="ok")

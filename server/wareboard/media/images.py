@@ -1,0 +1,85 @@
+"""Decodes an upload and re-encodes it as JPEG, with no metadata except its color profile."""
+
+from dataclasses import dataclass
+from io import BytesIO
+from typing import IO
+
+from PIL import Image, ImageOps, UnidentifiedImageError
+
+from wareboard.errors import ApiError
+from wareboard.schemas.errors import ErrorCode
+from wareboard.schemas.media import MediaSize
+
+# Pillow's JPEG plugin also opens MPO, the multi-picture JPEG that some phones write.
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+MAX_PIXEL_COUNT = 50_000_000
+FULL_EDGE_PX = 2048
+THUMBNAIL_EDGE_PX = 512
+JPEG_QUALITY = 85
+
+
+@dataclass(frozen=True)
+class EncodedImage:
+    width: int
+    height: int
+    jpeg_by_size: dict[MediaSize, bytes]
+
+
+def reencode_image(stream: IO[bytes]) -> EncodedImage:
+    source = decode_image(stream)
+    icc_profile = source.info.get("icc_profile")
+    image = convert_to_jpeg_mode(source)
+    image.thumbnail((FULL_EDGE_PX, FULL_EDGE_PX))
+    width, height = image.size
+    full_jpeg = encode_jpeg(image, icc_profile)
+    image.thumbnail((THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX))
+    thumbnail_jpeg = encode_jpeg(image, icc_profile)
+    return EncodedImage(
+        width, height, {MediaSize.FULL: full_jpeg, MediaSize.THUMBNAIL: thumbnail_jpeg}
+    )
+
+
+def decode_image(stream: IO[bytes]) -> Image.Image:
+    try:
+        image = Image.open(stream, formats=ACCEPTED_FORMATS)
+        if image.width * image.height > MAX_PIXEL_COUNT:
+            raise Image.DecompressionBombError
+        # A large JPEG decodes several times faster at a reduced scale.
+        scale = FULL_EDGE_PX / max(image.size)
+        image.draft(None, (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
+        image.load()
+        ImageOps.exif_transpose(image, in_place=True)
+    except Image.DecompressionBombError as error:
+        raise ApiError(
+            ErrorCode.IMAGE_TOO_LARGE, f"file has more than {MAX_PIXEL_COUNT} pixels"
+        ) from error
+    except UnidentifiedImageError as error:
+        raise ApiError(ErrorCode.INVALID_IMAGE, "file is not a JPEG, PNG or WebP image") from error
+    # Pillow's parsers raise many exception types on malformed data, with no common base class.
+    except Exception as error:
+        raise ApiError(ErrorCode.INVALID_IMAGE, f"file is truncated or corrupt: {error}") from error
+    return image
+
+
+def convert_to_jpeg_mode(image: Image.Image) -> Image.Image:
+    """Keeps the color space (gray, RGB or CMYK), so that the color profile stays valid."""
+    if image.mode == "I;16":
+        # convert() alone clips 16-bit values instead of scaling them.
+        return image.point(lambda value: value / 257).convert("L")
+    if image.mode == "CMYK":
+        return image
+    mode = "L" if image.mode in ("1", "L", "LA") else "RGB"
+    if image.has_transparency_data:
+        foreground = image.convert(f"{mode}A")
+        background = Image.new(mode, image.size, "white")
+        background.paste(foreground, mask=foreground)
+        return background
+    return image if image.mode == mode else image.convert(mode)
+
+
+def encode_jpeg(image: Image.Image, icc_profile: bytes | None) -> bytes:
+    # save() copies some metadata, such as the JPEG comment, from `info`.
+    image.info.clear()
+    output = BytesIO()
+    image.save(output, "JPEG", quality=JPEG_QUALITY, icc_profile=icc_profile)
+    return output.getvalue()

@@ -1,0 +1,1 @@
+"""The pydantic models that validate requests, serialize responses and generate openapi.json."""
