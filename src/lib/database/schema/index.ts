@@ -1,0 +1,5 @@
+export * from './library';
+export * from './media';
+export * from './piece-index';
+export * from './pieces';
+export * from './stage-records';
