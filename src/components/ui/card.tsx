@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { createStylesHook, radii, spacing } from './theme';
+
+export function Card({ style, ...props }: ViewProps): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.card, style]} {...props} />;
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+}));

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useInputStyles } from './field';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { spacing } from './theme';
+import { Touchable } from './touchable';
+
+interface FieldButtonProps {
+  label: string;
+  valueText: string | null;
+  placeholder: string;
+  icon: IconName;
+  isInvalid?: boolean;
+  onPress: () => void;
+}
+
+/** An input outline that opens a picker. Its accessible name is "label: valueText". */
+export function FieldButton({
+  label,
+  valueText,
+  placeholder,
+  icon,
+  isInvalid,
+  onPress,
+}: FieldButtonProps): ReactNode {
+  const inputStyles = useInputStyles();
+  return (
+    <Touchable
+      aria-label={`${label}: ${valueText ?? placeholder}`}
+      onPress={onPress}
+      style={[inputStyles.outline, inputStyles.row, isInvalid && inputStyles.invalid]}
+    >
+      <Text
+        color={valueText === null ? 'textSecondary' : 'text'}
+        numberOfLines={2}
+        style={styles.value}
+      >
+        {valueText ?? placeholder}
+      </Text>
+      <Icon name={icon} size={18} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flex: 1, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+
+import { useInputStyles } from './field';
+import { Icon } from './icon';
+import { IconButton } from './icon-button';
+import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing, useColors } from './theme';
+
+const MAX_QUERY_LENGTH = 100;
+
+interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
+  /** The placeholder and the accessibility label. */
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SearchField({ label, style, ...props }: SearchFieldProps): ReactNode {
+  const colors = useColors();
+  const styles = useStyles();
+  const inputStyles = useInputStyles();
+  return (
+    <View style={[inputStyles.row, styles.container, style]}>
+      <Icon name="search" size={18} color="textSecondary" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.primary}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={MAX_QUERY_LENGTH}
+        style={inputStyles.text}
+        {...props}
+      />
+      {props.value !== '' && (
+        <IconButton
+          icon="close-circle"
+          label="Clear search"
+          size={20}
+          color="textSecondary"
+          onPress={() => props.onChangeText('')}
+          style={styles.clearButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: {
+    minHeight: MIN_TOUCH_SIZE,
+    borderRadius: radii.input,
+    backgroundColor: colors.surfaceVariant,
+  },
+  clearButton: { marginHorizontal: -spacing.md },
+}));

@@ -1,0 +1,118 @@
+import { useMemo, useRef, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+
+import { Field, type FieldProps } from './field';
+import { FieldButton } from './field-button';
+import { Icon } from './icon';
+import type { Option } from './options';
+import { Text } from './text';
+import { createStylesHook, radii, spacing, useColors } from './theme';
+
+const MAX_LIST_WIDTH = 340;
+
+export interface SelectFieldProps<Value extends string> extends FieldProps {
+  options: readonly Option<Value>[];
+  value: Value | null;
+  onChange: (value: Value | null) => void;
+  /** The text for null, in the field and as the first option. */
+  emptyLabel?: string;
+}
+
+export function SelectField<Value extends string>({
+  options,
+  value,
+  onChange,
+  emptyLabel = 'Not set',
+  ...fieldProps
+}: SelectFieldProps<Value>): ReactNode {
+  const colors = useColors();
+  const styles = useStyles();
+  const window = useWindowDimensions();
+  const dropdownRef = useRef<IDropdownRef>(null);
+  // Dropdown mutates its items, so it receives copies.
+  const items = useMemo(
+    () => [{ value: null, label: emptyLabel }, ...options.map((option) => ({ ...option }))],
+    [options, emptyLabel],
+  );
+  type Item = (typeof items)[number];
+
+  function openList(): void {
+    Keyboard.dismiss();
+    dropdownRef.current?.open();
+  }
+
+  return (
+    <Field {...fieldProps}>
+      <View>
+        {/* Dropdown's own trigger has no role or value for screen readers. FieldButton covers it. */}
+        <Dropdown
+          ref={dropdownRef}
+          mode="modal"
+          dropdownPosition="bottom"
+          data={items}
+          labelField="label"
+          valueField="value"
+          value={value}
+          onChange={(item: Item) => item.value !== value && onChange(item.value)}
+          style={styles.hiddenTrigger}
+          selectedTextProps={{ 'aria-hidden': true }}
+          backgroundColor={colors.scrim}
+          activeColor={colors.primaryContainer}
+          containerStyle={[
+            styles.list,
+            {
+              width: Math.min(window.width - 2 * spacing.xl, MAX_LIST_WIDTH),
+              maxHeight: window.height * 0.7,
+            },
+          ]}
+          flatListProps={{
+            accessibilityLabel: fieldProps.label,
+            initialNumToRender: items.length,
+            stickyHeaderIndices: [0],
+            ListHeaderComponent: (
+              <Text role="heading" variant="heading" style={styles.listTitle}>
+                {fieldProps.label}
+              </Text>
+            ),
+          }}
+          renderItem={(item: Item) => (
+            <View accessible role="radio" aria-checked={item.value === value} style={styles.item}>
+              <Text color={item.value === null ? 'textSecondary' : 'text'} style={styles.itemLabel}>
+                {item.label}
+              </Text>
+              {item.value === value && <Icon name="checkmark" size={20} color="primary" />}
+            </View>
+          )}
+        />
+        <FieldButton
+          label={fieldProps.label}
+          valueText={options.find((option) => option.value === value)?.label ?? null}
+          placeholder={emptyLabel}
+          icon="chevron-down"
+          isInvalid={!!fieldProps.error}
+          onPress={openList}
+        />
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  hiddenTrigger: { position: 'absolute', inset: 0, opacity: 0 },
+  list: {
+    borderRadius: radii.card,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  listTitle: { padding: spacing.lg, backgroundColor: colors.surface },
+  item: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  itemLabel: { flex: 1 },
+}));

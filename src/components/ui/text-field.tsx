@@ -1,0 +1,65 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { Field, useInputStyles, type FieldProps } from './field';
+import { Text } from './text';
+import { useColors } from './theme';
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  /** A unit shown after the text, such as "cm". */
+  suffix?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  error,
+  hint,
+  suffix,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactNode {
+  const colors = useColors();
+  const inputStyles = useInputStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Field label={label} error={error} hint={hint}>
+      <View
+        style={[
+          inputStyles.outline,
+          inputStyles.row,
+          isFocused && inputStyles.focused,
+          !!error && inputStyles.invalid,
+        ]}
+      >
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint ?? suffix}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          style={[inputStyles.text, props.multiline && styles.multiline, style]}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...props}
+        />
+        {!!suffix && (
+          <Text aria-hidden variant="caption" color="textSecondary">
+            {suffix}
+          </Text>
+        )}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 104, textAlignVertical: 'top' },
+});

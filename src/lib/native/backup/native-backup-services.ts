@@ -1,0 +1,5 @@
+import type { BackupServices } from '@/lib/services/backup-services';
+
+export function createNativeBackupServices(): BackupServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { CommunityServices } from '@/lib/services/community-services';
+
+export function createNativeCommunityServices(): CommunityServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MediaServices } from '@/lib/services/media-services';
+
+export function createNativeMediaServices(): MediaServices {
+  return {};
+}
