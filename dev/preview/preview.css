@@ -1,0 +1,9 @@
+/* A phone draws no focus ring or scroll bar of its own. */
+input,
+textarea {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}

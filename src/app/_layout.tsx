@@ -1,0 +1,30 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+
+import { AppProviders } from '@/components/shell/app-providers';
+import { FatalErrorScreen } from '@/components/shell/fatal-error-screen';
+import { NotebookProvider } from '@/components/shell/notebook-provider';
+import { RootNavigator } from '@/components/shell/root-navigator';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <FatalErrorScreen
+      title="Something went wrong"
+      message="Wareboard couldn’t show this screen. Everything you’ve saved is safe."
+      onRetry={() => void retry()}
+    />
+  );
+}
+
+export default function RootLayout(): ReactNode {
+  return (
+    <AppProviders>
+      <NotebookProvider>
+        <RootNavigator />
+      </NotebookProvider>
+    </AppProviders>
+  );
+}

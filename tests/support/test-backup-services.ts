@@ -1,0 +1,3 @@
+export function createTestBackupServices(fileStore) {
+  return {};
+}

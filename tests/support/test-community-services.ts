@@ -1,0 +1,3 @@
+export function createTestCommunityServices(fileStore) {
+  return {};
+}
