@@ -1,0 +1,105 @@
+import type { LengthUnit, WeightUnit } from '@/lib/domain/units';
+
+import { formatLength, formatWeight, roundToDigits } from './format-measurement';
+import { LENGTH_RANGE_MM, UNITS, WEIGHT_RANGE_G, type Range, type Unit } from './measurement-units';
+import {
+  normalizeNumerals,
+  parseGroupedNumber,
+  parseNumber,
+  type ParseResult,
+} from './parse-number';
+
+/** `value` is in millimeters or grams, and is null for blank text. */
+export type MeasurementResult = ParseResult<number | null>;
+
+export const MAX_MEASUREMENT_TEXT_LENGTH = 40;
+
+type DefaultUnit = LengthUnit | WeightUnit;
+
+interface Term {
+  amountText: string;
+  unit: Unit;
+}
+
+const AMOUNT = String.raw`([.,]?\d[\d.,/ -]*)`;
+const UNIT_NAME = String.raw`([a-z]+|["“”″'‘’′#]+)\.?`;
+const SINGLE_TERM = new RegExp(`^${AMOUNT}(?:${UNIT_NAME})?$`);
+const TWO_TERMS = new RegExp(`^(\\d+) ?${UNIT_NAME}(?:, ?| and | & | )?${AMOUNT}${UNIT_NAME}$`);
+
+/** Removes floating-point noise from a conversion, so that 0.75 in equals 19.05 mm. */
+const CONVERSION_FRACTION_DIGITS = 9;
+
+const EXAMPLES: Record<DefaultUnit, string> = {
+  mm: '120 or 12 cm',
+  cm: '12.5 or 125 mm',
+  in: '4.5 or 4 1/2',
+  g: '450 or 1.2 kg',
+  lb: '1.25 or 1 lb 4 oz',
+};
+
+/** Parses a typed length, such as "12,5", "120 mm" or `4 1/2"`, into millimeters. */
+export function parseLength(text: string, defaultUnit: LengthUnit): MeasurementResult {
+  const result = parseMeasurement(text, defaultUnit);
+  return checkRange(result, LENGTH_RANGE_MM, (limit) => formatLength(limit, defaultUnit));
+}
+
+/** Parses a typed weight, such as "450", "0,62 kg" or "1 lb 4 oz", into grams. */
+export function parseWeight(text: string, defaultUnit: WeightUnit): MeasurementResult {
+  const result = parseMeasurement(text, defaultUnit);
+  return checkRange(result, WEIGHT_RANGE_G, (limit) => formatWeight(limit, defaultUnit));
+}
+
+function checkRange(
+  result: MeasurementResult,
+  { min, max }: Range,
+  formatLimit: (limit: number) => string,
+): MeasurementResult {
+  if (!result.ok || result.value === null) return result;
+  if (result.value >= min && result.value <= max) return result;
+  return { ok: false, error: `Enter ${formatLimit(min)} to ${formatLimit(max)}.` };
+}
+
+function parseMeasurement(text: string, defaultUnit: DefaultUnit): MeasurementResult {
+  const normalizedText = normalizeNumerals(text).toLowerCase();
+  if (normalizedText === '') return { ok: true, value: null };
+  if (/^[-−–]/.test(normalizedText)) return { ok: false, error: 'Enter a number above zero.' };
+
+  const { quantity } = UNITS[defaultUnit];
+  const instruction = `Enter one ${quantity}, like ${EXAMPLES[defaultUnit]}.`;
+  const terms = splitTerms(normalizedText, UNITS[defaultUnit]);
+  if (!terms) return { ok: false, error: instruction };
+
+  let total = 0;
+  for (const { amountText, unit } of terms) {
+    if (unit.quantity !== quantity) {
+      return { ok: false, error: `That’s a ${unit.quantity}. ${instruction}` };
+    }
+    const amount = unit.hasGroupedDigits ? parseGroupedNumber(amountText) : parseNumber(amountText);
+    if (!amount.ok) return amount;
+    total += amount.value * unit.factor;
+  }
+  return { ok: true, value: roundToDigits(total, CONVERSION_FRACTION_DIGITS) };
+}
+
+/** Splits `text` into one term, or a major and a minor term. Returns null for any other text. */
+function splitTerms(text: string, defaultUnit: Unit): Term[] | null {
+  if (text.length > MAX_MEASUREMENT_TEXT_LENGTH) return null;
+
+  const [, amountText, unitName] = SINGLE_TERM.exec(text) ?? [];
+  const unit = unitName === undefined ? defaultUnit : findUnit(unitName);
+  if (amountText && unit) return [{ amountText, unit }];
+
+  const [, majorAmount = '', majorName = '', minorAmount = '', minorName = ''] =
+    TWO_TERMS.exec(text) ?? [];
+  const majorUnit = findUnit(majorName);
+  const minorUnit = majorUnit?.minorUnit && UNITS[majorUnit.minorUnit];
+  if (!majorUnit || !minorUnit?.pattern.test(minorName)) return null;
+  return [
+    { amountText: majorAmount, unit: majorUnit },
+    { amountText: minorAmount, unit: minorUnit },
+  ];
+}
+
+function findUnit(unitName: string): Unit | undefined {
+  return Object.values(UNITS).find((unit) => unit.pattern.test(unitName));
+}

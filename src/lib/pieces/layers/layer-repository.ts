@@ -1,0 +1,70 @@
+import { eq, getTableColumns, max } from 'drizzle-orm';
+
+import type { Database, Executor } from '@/lib/database/database';
+import { decorationLayers, layerIndex } from '@/lib/database/schema';
+import { createTimestamps, getNextUpdatedAt } from '@/lib/database/timestamps';
+import { UserError } from '@/lib/errors/user-error';
+import type { Notebook } from '@/lib/notebook/notebook-context';
+import { reindexPieces } from '@/lib/piece-index/reindex-pieces';
+
+import type { LayerFields, NamedLayer } from './layer-fields';
+
+/** Returns the layers of a piece, starting with the one that touches the clay. */
+export function readLayers(executor: Executor, pieceId: string): Promise<NamedLayer[]> {
+  return executor
+    .select({ ...getTableColumns(decorationLayers), materialName: layerIndex.materialName })
+    .from(decorationLayers)
+    .leftJoin(layerIndex, eq(layerIndex.layerId, decorationLayers.id))
+    .where(eq(decorationLayers.pieceId, pieceId))
+    .orderBy(decorationLayers.order, decorationLayers.id);
+}
+
+/** Inserts `layer` over the piece's other layers. It does not reindex. */
+export async function insertLayer(
+  transaction: Executor,
+  layer: { id: string; pieceId: string } & Partial<LayerFields>,
+): Promise<void> {
+  const [topLayer] = await transaction
+    .select({ order: max(decorationLayers.order) })
+    .from(decorationLayers)
+    .where(eq(decorationLayers.pieceId, layer.pieceId));
+  const order = (topLayer?.order ?? -1) + 1;
+  await transaction.insert(decorationLayers).values({ ...layer, order, ...createTimestamps() });
+}
+
+export function addLayer(
+  { database, generateId }: Pick<Notebook, 'database' | 'generateId'>,
+  pieceId: string,
+  fields: LayerFields,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    await insertLayer(transaction, { ...fields, id: generateId(), pieceId });
+    await reindexPieces(transaction, [pieceId]);
+  });
+}
+
+export function updateLayer(
+  database: Database,
+  layerId: string,
+  fields: LayerFields,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const [layer] = await transaction
+      .update(decorationLayers)
+      .set({ ...fields, updatedAt: getNextUpdatedAt(decorationLayers) })
+      .where(eq(decorationLayers.id, layerId))
+      .returning();
+    if (!layer) throw new UserError(`layer ${layerId} does not exist`, 'This layer was deleted.');
+    await reindexPieces(transaction, [layer.pieceId]);
+  });
+}
+
+export function deleteLayer(database: Database, layerId: string): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const [layer] = await transaction
+      .delete(decorationLayers)
+      .where(eq(decorationLayers.id, layerId))
+      .returning();
+    if (layer) await reindexPieces(transaction, [layer.pieceId]);
+  });
+}

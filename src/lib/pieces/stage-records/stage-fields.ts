@@ -1,0 +1,24 @@
+import type { STAGE_TABLES } from '@/lib/database/schema';
+import type { Timestamps } from '@/lib/database/timestamps';
+import type { Stage } from '@/lib/domain/stages';
+
+/** The values that the user enters at each stage. */
+export type FieldsByStage = {
+  [Key in Stage]: Omit<(typeof STAGE_TABLES)[Key]['$inferSelect'], 'pieceId' | keyof Timestamps>;
+};
+
+/** The fields of a stage that has no record. */
+export const EMPTY_STAGE_FIELDS: FieldsByStage = {
+  formed: {
+    date: null,
+    notes: null,
+    method: null,
+    heightMm: null,
+    widthMm: null,
+    wetWeightG: null,
+  },
+  trimmed: { date: null, notes: null, heightMm: null, widthMm: null, weightG: null },
+  bisque: { date: null, notes: null, cone: null },
+  glazed: { date: null, notes: null, cone: null, atmosphere: null },
+  finished: { date: null, notes: null, heightMm: null, widthMm: null, weightG: null },
+};

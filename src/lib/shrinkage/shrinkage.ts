@@ -1,0 +1,40 @@
+import type { Size } from '@/lib/measurements/format-measurement';
+
+const DIMENSIONS = ['heightMm', 'widthMm'] as const;
+
+/**
+ * Returns the fraction that each dimension lost between `formed` and `finished`, for the dimensions
+ * that both have. The fraction is negative for a dimension that grew.
+ */
+export function getDimensionLosses(formed: Size, finished: Size): number[] {
+  return DIMENSIONS.flatMap((dimension) => {
+    const formedMm = formed[dimension];
+    const finishedMm = finished[dimension];
+    return formedMm === null || finishedMm === null ? [] : [1 - finishedMm / formedMm];
+  });
+}
+
+/**
+ * Returns a piece's linear shrinkage as a fraction, or null if it cannot be measured. A dimension
+ * that grew is ignored: it shows a handle, a lid or a slump, not the clay.
+ */
+export function measureShrinkage(formed: Size, finished: Size): number | null {
+  const losses = getDimensionLosses(formed, finished).filter((loss) => loss >= 0);
+  return losses.length === 0 ? null : getMean(losses);
+}
+
+/** Returns the median of `values`, which must not be empty. */
+export function getMedian(values: readonly number[]): number {
+  const sortedValues = [...values].sort((first, second) => first - second);
+  const middleIndex = (values.length - 1) / 2;
+  return getMean(sortedValues.slice(Math.floor(middleIndex), Math.ceil(middleIndex) + 1));
+}
+
+/** Returns "12%" or "12.5%". */
+export function formatShrinkage(fraction: number): string {
+  return `${Number((fraction * 100).toFixed(1))}%`;
+}
+
+function getMean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
