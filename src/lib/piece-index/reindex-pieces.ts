@@ -18,6 +18,8 @@ import { getMaterialName, getPieceTitle, getRecipeName } from '@/lib/domain/disp
 import { STAGES, type Stage } from '@/lib/domain/stages';
 import { normalizeText } from '@/lib/text/normalize-text';
 
+import { buildSortKeys } from './sort-keys';
+
 interface LayerSource {
   layerId: string;
   pieceId: string;
@@ -97,13 +99,19 @@ async function buildPieceRows(
       ...(layersByPiece.get(piece.id) ?? []).flatMap((layer) => layer.searchFields),
       ...(reflectionsByPiece.get(piece.id) ?? []).flatMap((entry) => [entry.worked, entry.improve]),
     ];
+    const stageDate = stages.find((record) => record.stage === piece.stage)?.date ?? null;
     return {
       pieceId: piece.id,
-      titleKey: normalizeText(getPieceTitle(piece)),
+      pieceNumber: piece.pieceNumber,
+      stage: piece.stage,
+      status: piece.status,
+      folderId: piece.folderId,
+      formName: piece.form,
       formKey: piece.form && normalizeText(piece.form),
       clayName,
       clayKey: clayName && normalizeText(clayName),
-      stageDate: stages.find((record) => record.stage === piece.stage)?.date ?? null,
+      stageDate,
+      ...buildSortKeys(piece, stageDate),
       searchText: normalizeText(searchFields.join(' ')),
     };
   });

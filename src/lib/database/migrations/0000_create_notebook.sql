@@ -60,22 +60,35 @@ CREATE TABLE `layer_index` (
 	FOREIGN KEY (`layerId`) REFERENCES `decoration_layers`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `layer_index_by_piece` ON `layer_index` (`pieceId`);--> statement-breakpoint
-CREATE INDEX `layer_index_by_material` ON `layer_index` (`materialKey`,`pieceId`);--> statement-breakpoint
+CREATE INDEX `layer_index_by_piece` ON `layer_index` (`pieceId`,`materialKey`);--> statement-breakpoint
+CREATE INDEX `layer_index_by_material` ON `layer_index` (`materialKey`,`materialName`,`pieceId`);--> statement-breakpoint
 CREATE TABLE `piece_index` (
 	`pieceId` text PRIMARY KEY NOT NULL,
-	`titleKey` text NOT NULL,
+	`pieceNumber` integer NOT NULL,
+	`stage` text NOT NULL,
+	`status` text NOT NULL,
+	`folderId` text,
+	`formName` text,
 	`formKey` text,
 	`clayName` text,
 	`clayKey` text,
 	`stageDate` text,
+	`creationSortKey` text NOT NULL,
+	`titleSortKey` text NOT NULL,
+	`waitingSortKey` text NOT NULL,
 	`searchText` text NOT NULL,
-	FOREIGN KEY (`pieceId`) REFERENCES `pieces`(`id`) ON UPDATE no action ON DELETE cascade
+	FOREIGN KEY (`pieceId`) REFERENCES `pieces`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`folderId`) REFERENCES `folders`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
-CREATE INDEX `piece_index_by_title` ON `piece_index` (`titleKey`,`pieceId`);--> statement-breakpoint
-CREATE INDEX `piece_index_by_form` ON `piece_index` (`formKey`,`pieceId`);--> statement-breakpoint
-CREATE INDEX `piece_index_by_clay` ON `piece_index` (`clayKey`,`pieceId`);--> statement-breakpoint
+CREATE INDEX `piece_index_by_creation` ON `piece_index` (`creationSortKey`,`pieceId`);--> statement-breakpoint
+CREATE INDEX `piece_index_by_title` ON `piece_index` (`titleSortKey`,`pieceId`);--> statement-breakpoint
+CREATE INDEX `piece_index_by_waiting` ON `piece_index` (`waitingSortKey`,`pieceId`);--> statement-breakpoint
+CREATE INDEX `piece_index_by_number` ON `piece_index` (`pieceNumber`);--> statement-breakpoint
+CREATE INDEX `piece_index_by_stage` ON `piece_index` (`stage`,`status`);--> statement-breakpoint
+CREATE INDEX `piece_index_by_folder` ON `piece_index` (`folderId`);--> statement-breakpoint
+CREATE INDEX `piece_index_by_form` ON `piece_index` (`formKey`,`formName`);--> statement-breakpoint
+CREATE INDEX `piece_index_by_clay` ON `piece_index` (`clayKey`,`clayName`,`pieceId`);--> statement-breakpoint
 CREATE TABLE `decoration_layers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`pieceId` text NOT NULL,

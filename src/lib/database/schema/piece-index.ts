@@ -1,27 +1,42 @@
 // Derived tables. `reindexPieces` writes them, and backups omit them.
-// A column whose name ends in "Key" holds the result of `normalizeText`.
-import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+// `formKey`, `clayKey`, `materialKey` and `searchText` hold results of `normalizeText`.
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { decorationLayers, pieces } from './pieces';
+import { PIECE_STATUSES, STAGES } from '@/lib/domain/stages';
 
+import { decorationLayers, folders, pieces } from './pieces';
+
+/** Holds every value that the Notebook filters or sorts by, so that those queries need no join. */
 export const pieceIndex = sqliteTable(
   'piece_index',
   {
     pieceId: text()
       .primaryKey()
       .references(() => pieces.id, { onDelete: 'cascade' }),
-    titleKey: text().notNull(),
+    pieceNumber: integer().notNull(),
+    stage: text({ enum: STAGES }).notNull(),
+    status: text({ enum: PIECE_STATUSES }).notNull(),
+    folderId: text().references(() => folders.id, { onDelete: 'set null' }),
+    formName: text(),
     formKey: text(),
     clayName: text(),
     clayKey: text(),
     // The date of the current stage.
     stageDate: text(),
+    creationSortKey: text().notNull(),
+    titleSortKey: text().notNull(),
+    waitingSortKey: text().notNull(),
     searchText: text().notNull(),
   },
   (table) => [
-    index('piece_index_by_title').on(table.titleKey, table.pieceId),
-    index('piece_index_by_form').on(table.formKey, table.pieceId),
-    index('piece_index_by_clay').on(table.clayKey, table.pieceId),
+    index('piece_index_by_creation').on(table.creationSortKey, table.pieceId),
+    index('piece_index_by_title').on(table.titleSortKey, table.pieceId),
+    index('piece_index_by_waiting').on(table.waitingSortKey, table.pieceId),
+    index('piece_index_by_number').on(table.pieceNumber),
+    index('piece_index_by_stage').on(table.stage, table.status),
+    index('piece_index_by_folder').on(table.folderId),
+    index('piece_index_by_form').on(table.formKey, table.formName),
+    index('piece_index_by_clay').on(table.clayKey, table.clayName, table.pieceId),
   ],
 );
 
@@ -37,7 +52,7 @@ export const layerIndex = sqliteTable(
     materialKey: text().notNull(),
   },
   (table) => [
-    index('layer_index_by_piece').on(table.pieceId),
-    index('layer_index_by_material').on(table.materialKey, table.pieceId),
+    index('layer_index_by_piece').on(table.pieceId, table.materialKey),
+    index('layer_index_by_material').on(table.materialKey, table.materialName, table.pieceId),
   ],
 );

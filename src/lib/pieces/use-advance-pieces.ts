@@ -1,0 +1,56 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useEffect, useRef, useState } from 'react';
+
+import { logError } from '@/lib/errors/log-error';
+import { showToast } from '@/lib/feedback/toast';
+import { useNotebookMutation } from '@/lib/notebook/use-notebook-mutation';
+
+import { advancePieces, describeAdvance, undoAdvance, type AdvanceResult } from './advance-pieces';
+
+export const ADVANCE_THROTTLE_MS = 300;
+
+interface AdvanceAction {
+  advance: (pieceIds: readonly string[]) => void;
+  /** True for `ADVANCE_THROTTLE_MS` after a call, so that a double tap advances once. */
+  isDisabled: boolean;
+}
+
+/** The action of one Advance button, with its haptic feedback and its Undo toast. */
+export function useAdvancePieces(): AdvanceAction {
+  const [isThrottled, setIsThrottled] = useState(false);
+  // A second tap can arrive before the render that disables the button.
+  const isThrottledRef = useRef(false);
+
+  const undoMutation = useNotebookMutation(({ database }, result: AdvanceResult) =>
+    undoAdvance(database, result),
+  );
+  const advanceMutation = useNotebookMutation(
+    ({ database }, pieceIds: readonly string[]) => advancePieces(database, pieceIds),
+    (result) => {
+      const undoAction = { label: 'Undo', onPress: () => undoMutation.mutate(result) };
+      showToast({
+        message: describeAdvance(result),
+        action: result.transitions.length > 0 ? undoAction : undefined,
+      });
+    },
+  );
+
+  useEffect(() => {
+    if (!isThrottled) return;
+    const timeout = setTimeout(() => {
+      isThrottledRef.current = false;
+      setIsThrottled(false);
+    }, ADVANCE_THROTTLE_MS);
+    return () => clearTimeout(timeout);
+  }, [isThrottled]);
+
+  function advance(pieceIds: readonly string[]): void {
+    if (isThrottledRef.current) return;
+    isThrottledRef.current = true;
+    setIsThrottled(true);
+    impactAsync(ImpactFeedbackStyle.Light).catch((error) => logError('impactAsync', error));
+    advanceMutation.mutate(pieceIds);
+  }
+
+  return { advance, isDisabled: isThrottled || advanceMutation.isPending };
+}

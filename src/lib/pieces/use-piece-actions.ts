@@ -1,0 +1,52 @@
+import type { Stage } from '@/lib/domain/stages';
+import { showToast } from '@/lib/feedback/toast';
+import { useNotebookMutation, type NotebookMutation } from '@/lib/notebook/use-notebook-mutation';
+
+import { duplicatePiece } from './create-pieces';
+import { setPieceCover } from './piece-cover';
+import { setPieceAbandoned, setPieceStage } from './piece-stage';
+
+export function useSetPieceStage(pieceId: string): NotebookMutation<Stage> {
+  return useNotebookMutation(({ database }, stage: Stage) =>
+    setPieceStage(database, pieceId, stage),
+  );
+}
+
+/** Undoes Abandoned. */
+export function useResumePiece(pieceId: string): NotebookMutation {
+  return useNotebookMutation(({ database }) => setPieceAbandoned(database, pieceId, false));
+}
+
+export function useAbandonPiece(pieceId: string): NotebookMutation {
+  const resumeMutation = useResumePiece(pieceId);
+  return useNotebookMutation(
+    ({ database }) => setPieceAbandoned(database, pieceId, true),
+    () =>
+      showToast({
+        message: 'Marked as abandoned',
+        action: { label: 'Undo', onPress: () => resumeMutation.mutate() },
+      }),
+  );
+}
+
+/** "Make another". `onCreated` receives the id of the new piece. */
+export function useDuplicatePiece(
+  sourceId: string,
+  onCreated: (pieceId: string) => void,
+): NotebookMutation<void, string> {
+  return useNotebookMutation(
+    (notebook) => duplicatePiece(notebook, sourceId),
+    (pieceId) => {
+      showToast({ message: 'Started a new piece with the same forming details' });
+      onCreated(pieceId);
+    },
+  );
+}
+
+/** The mutation's variable is the id of a photo of the piece. */
+export function useSetPieceCover(pieceId: string): NotebookMutation<string> {
+  return useNotebookMutation(
+    ({ database }, mediaId: string) => setPieceCover(database, pieceId, mediaId),
+    () => showToast({ message: 'Cover photo set' }),
+  );
+}
