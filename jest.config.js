@@ -1,5 +1,5 @@
 const sharedConfig = {
-  roots: ['<rootDir>/src', '<rootDir>/tests', '<rootDir>/dev'],
+  roots: ['<rootDir>/config', '<rootDir>/src', '<rootDir>/tests', '<rootDir>/dev'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@(assets|dev|tests)/(.*)$': '<rootDir>/$1/$2',

@@ -1,0 +1,15 @@
+// Lets Expo load the TypeScript modules that this file imports.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { readBuildSettings } from './config/build-settings';
+import { withAndroidBackupRules } from './config/with-android-backup-rules';
+
+/** Extends app.json with the values that come from the build's environment. */
+export default function buildAppConfig({ config }: { config: ExpoConfig }): ExpoConfig {
+  return withAndroidBackupRules({
+    ...config,
+    extra: { ...config.extra, ...readBuildSettings(process.env) },
+  });
+}

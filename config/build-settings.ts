@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+const developmentSchema = z.object({
+  WAREBOARD_API_URL: z.url({ protocol: /^https?$/ }).optional(),
+  WAREBOARD_CONTACT_EMAIL: z.email().optional(),
+});
+
+const releaseSchema = z.object({
+  WAREBOARD_API_URL: z.url({ protocol: /^https$/, error: 'A release build requires an HTTPS URL' }),
+  WAREBOARD_CONTACT_EMAIL: z.email({ error: 'A release build requires an email address' }),
+});
+
+interface BuildSettings {
+  apiUrl?: string;
+  contactEmail?: string;
+}
+
+/** Throws if `environment` lacks a value that a release needs. eas.json sets WAREBOARD_RELEASE. */
+export function readBuildSettings(environment: Record<string, string | undefined>): BuildSettings {
+  const schema = environment.WAREBOARD_RELEASE === 'true' ? releaseSchema : developmentSchema;
+  const { data, error } = schema.safeParse(environment);
+  if (error) throw new Error(z.prettifyError(error));
+  return {
+    apiUrl: data.WAREBOARD_API_URL?.replace(/\/+$/, ''),
+    contactEmail: data.WAREBOARD_CONTACT_EMAIL,
+  };
+}
