@@ -1,0 +1,22 @@
+import { expect } from '@playwright/test';
+
+/** Clicks the visible control with `role` and exactly `name`. */
+export function clickControl(page, role, name) {
+  return page.getByRole(role, { name, exact: true }).click();
+}
+
+export function clickButton(page, name) {
+  return clickControl(page, 'button', name);
+}
+
+/** Launches a fresh install and continues past onboarding to the Notebook. */
+export async function launchApp(page) {
+  await page.goto('/');
+  await clickButton(page, 'Continue without an account');
+  await expect(page.getByText('No pieces yet')).toBeVisible();
+}
+
+export async function loadSampleNotebook(page) {
+  await page.goto('/?data=sample');
+  await expect(page.getByText('Tall bottle')).toBeVisible({ timeout: 60_000 });
+}

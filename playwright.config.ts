@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './dev/find-chromium';
+
+const previewPort = process.env.PREVIEW_PORT ?? '8083';
+const previewUrl = `http://localhost:${previewPort}`;
+
+export default defineConfig({
+  testDir: 'e2e',
+  // The first test waits for Metro to build the bundle.
+  timeout: 300_000,
+  expect: { timeout: 20_000 },
+  workers: 1,
+  forbidOnly: process.env.CI !== undefined,
+  reporter: 'list',
+  use: {
+    baseURL: previewUrl,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: {
+    command: `npx expo start dev/preview --offline --no-dev --port ${previewPort}`,
+    url: `${previewUrl}/status`,
+    reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
+    timeout: 120_000,
+  },
+});
