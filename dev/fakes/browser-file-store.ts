@@ -47,6 +47,7 @@ export async function openBrowserFileStore(): Promise<FileStore> {
       const sourcePath = [...files.keys()].find((path) => resolveUri(path) === sourceUri);
       if (sourcePath) await deleteFile(sourcePath);
     },
+    deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
     // A directory is only a prefix of its files' keys.
     createDirectory: () => Promise.resolve(),
     deleteDirectory: async (directory) => {

@@ -35,6 +35,7 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
     moveFile: async (sourceUri, file) =>
       fs.renameSync(fileURLToPath(sourceUri), prepareDestination(file)),
     deleteFile: async (file) => fs.rmSync(resolvePath(file), { force: true }),
+    deleteTemporaryFile: async (uri) => fs.rmSync(fileURLToPath(uri), { force: true }),
     createDirectory: async (directory) => {
       fs.mkdirSync(resolvePath(directory), { recursive: true });
     },

@@ -45,6 +45,7 @@ export const nativeFileStore: FileStore = {
   moveFile: async (sourceUri, destination) =>
     new File(sourceUri).move(prepareDestination(destination), { overwrite: true }),
   deleteFile: async (path) => deleteIfExists(getFile(path)),
+  deleteTemporaryFile: async (uri) => deleteIfExists(new File(uri)),
   createDirectory: async (path) =>
     getDirectory(path).create({ intermediates: true, idempotent: true }),
   deleteDirectory: async (path) => deleteIfExists(getDirectory(path)),

@@ -22,6 +22,8 @@ export interface FileStore {
   moveFile: (sourceUri: string, destination: StoragePath) => Promise<void>;
   /** Succeeds if the file does not exist. */
   deleteFile: (path: StoragePath) => Promise<void>;
+  /** Deletes a file that the camera, a picker or an encoder wrote. Succeeds if it does not exist. */
+  deleteTemporaryFile: (uri: string) => Promise<void>;
   /** Succeeds if `directory` exists. */
   createDirectory: (directory: StoragePath) => Promise<void>;
   /** Deletes `directory` with its contents. Succeeds if it does not exist. */

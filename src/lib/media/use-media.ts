@@ -1,0 +1,36 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { Media } from '@/lib/database/schema';
+import type { Stage } from '@/lib/domain/stages';
+import { useNotebookMutation, type NotebookMutation } from '@/lib/notebook/use-notebook-mutation';
+import { useNotebookQuery } from '@/lib/notebook/use-notebook-query';
+import { useServices } from '@/lib/services/services-context';
+
+import { addMediaBatch, type MediaBatch } from './add-media-batch';
+import { deleteMedia } from './delete-media';
+import { listOwnerMedia } from './list-media';
+import { getThumbnailUri, type MediaFile } from './thumbnails';
+
+/** Returns the media of `ownerId`, or of its `stage` only, in stage order and then oldest first. */
+export function useOwnerMedia(ownerId: string, stage?: Stage): UseQueryResult<Media[]> {
+  return useNotebookQuery(['media', ownerId, stage], (database) =>
+    listOwnerMedia(database, ownerId, stage),
+  );
+}
+
+/** Returns undefined while loading, and null if the media file is missing or unreadable. */
+export function useThumbnailUri(file: MediaFile): string | null | undefined {
+  const services = useServices();
+  const query = useNotebookQuery(['thumbnail', file.fileName], () =>
+    getThumbnailUri(services, file),
+  );
+  return query.isError ? null : query.data;
+}
+
+export function useAddMedia(): NotebookMutation<MediaBatch> {
+  return useNotebookMutation(addMediaBatch);
+}
+
+export function useDeleteMedia(onDeleted: () => void): NotebookMutation<string> {
+  return useNotebookMutation(deleteMedia, onDeleted);
+}
