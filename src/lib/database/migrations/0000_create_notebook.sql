@@ -31,6 +31,26 @@ CREATE TABLE `recipes` (
 	`updatedAt` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `library_index` (
+	`recordId` text NOT NULL,
+	`kind` text NOT NULL,
+	`nameKey` text,
+	`brandedNameKey` text,
+	`searchText` text NOT NULL,
+	PRIMARY KEY(`recordId`, `kind`)
+);
+--> statement-breakpoint
+CREATE INDEX `library_index_by_name` ON `library_index` (`nameKey`,`recordId`,`kind`);--> statement-breakpoint
+CREATE INDEX `library_index_by_branded_name` ON `library_index` (`brandedNameKey`);--> statement-breakpoint
+CREATE TABLE `tag_index` (
+	`inspirationId` text NOT NULL,
+	`tag` text NOT NULL,
+	`tagKey` text NOT NULL,
+	FOREIGN KEY (`inspirationId`) REFERENCES `inspirations`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `tag_index_by_inspiration` ON `tag_index` (`inspirationId`);--> statement-breakpoint
+CREATE INDEX `tag_index_by_tag` ON `tag_index` (`tagKey`,`inspirationId`);--> statement-breakpoint
 CREATE TABLE `media` (
 	`id` text PRIMARY KEY NOT NULL,
 	`ownerType` text NOT NULL,

@@ -1,4 +1,5 @@
 export * from './library';
+export * from './library-index';
 export * from './media';
 export * from './piece-index';
 export * from './pieces';

@@ -1,0 +1,44 @@
+import { eq } from 'drizzle-orm';
+
+import type { Database, Executor } from '@/lib/database/database';
+import { materials, type Material } from '@/lib/database/schema';
+import { createTimestamps, getNextUpdatedAt, type Timestamps } from '@/lib/database/timestamps';
+import { assertNotEmpty } from '@/lib/library/assert-not-empty';
+import { listLinkedPieceIds } from '@/lib/library/linked-pieces';
+import { reindexLibraryRecords } from '@/lib/library-index/reindex-library';
+import { reindexPieces } from '@/lib/piece-index/reindex-pieces';
+
+export type MaterialFields = Omit<Material, 'id' | keyof Timestamps>;
+
+export function getMaterial(database: Database, id: string): Promise<Material | null> {
+  return database.runQuery((executor) => readMaterial(executor, id));
+}
+
+/** Creates or updates the material with `id`. */
+export function saveMaterial(
+  database: Database,
+  id: string,
+  fields: MaterialFields,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    await assertNotEmpty(transaction, id, fields);
+    const previous = await readMaterial(transaction, id);
+    await transaction
+      .insert(materials)
+      .values({ id, ...fields, ...createTimestamps() })
+      .onConflictDoUpdate({
+        target: materials.id,
+        set: { ...fields, updatedAt: getNextUpdatedAt(materials) },
+      });
+    await reindexLibraryRecords(transaction, 'material', id);
+    if (previous && (previous.brand !== fields.brand || previous.product !== fields.product)) {
+      const pieceIds = await listLinkedPieceIds(transaction, { kind: 'material', id });
+      await reindexPieces(transaction, pieceIds);
+    }
+  });
+}
+
+async function readMaterial(executor: Executor, id: string): Promise<Material | null> {
+  const [material] = await executor.select().from(materials).where(eq(materials.id, id));
+  return material ?? null;
+}
