@@ -28,11 +28,9 @@ function buildServerCommand(previewHosts: string[]): ConcurrentlyCommandInput {
 }
 
 const networkHost = getNetworkHost();
-// Offline mode keeps Expo's CLI from requiring internet access or an account.
-const expoEnvironment = { EXPO_OFFLINE: '1' };
 const commands: ConcurrentlyCommandInput[] = [
-  { name: 'phone', command: 'npm run --silent dev:phone', env: expoEnvironment },
-  { name: 'preview', command: 'npm run --silent dev:preview', env: expoEnvironment },
+  { name: 'phone', command: 'npm run --silent dev:phone' },
+  { name: 'preview', command: 'npm run --silent dev:preview' },
 ];
 
 console.log(`Preview          http://localhost:${PREVIEW_PORT}`);

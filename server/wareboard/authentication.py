@@ -44,18 +44,21 @@ def get_caller() -> Caller:
     return caller
 
 
+def get_signing_key() -> jwt.Key:
+    return jwt.Key.from_secret(get_settings().secret_key.get_secret_value(), JWT_ALGORITHM)
+
+
 def create_session_token(account_id: UUID) -> str:
     session = AuthSession(account_id=account_id, expires_at=datetime.now(UTC) + SESSION_LIFETIME)
     db.session.add(session)
     db.session.flush()
     claims = {"sid": str(session.id), "exp": session.expires_at}
-    return jwt.encode(claims, get_settings().secret_key.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(claims, get_signing_key(), JWT_ALGORITHM)
 
 
 def decode_session_id(token: str) -> UUID | None:
-    secret_key = get_settings().secret_key.get_secret_value()
     try:
-        claims = jwt.decode(token, secret_key, [JWT_ALGORITHM], {"require": ["sid", "exp"]})
+        claims = jwt.decode(token, get_signing_key(), [JWT_ALGORITHM], {"require": ["sid", "exp"]})
     except jwt.InvalidTokenError:
         return None
     return UUID(claims["sid"])

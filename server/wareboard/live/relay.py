@@ -2,12 +2,14 @@
 
 import threading
 import time
+from typing import Any
 from uuid import UUID
 
 import flask_socketio
 import psycopg
 from flask import Flask
 from pydantic import ValidationError
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy import ARRAY, Boolean, Uuid, any_, bindparam, func, select
 from sqlalchemy.exc import SQLAlchemyError
 
@@ -22,7 +24,15 @@ from wareboard.visibility import is_visible
 
 RECONNECT_DELAY_SECONDS = 1
 LISTEN_TIMEOUT_SECONDS = 5
-MAX_CLIENT_MESSAGE_BYTES = 4096
+SERVER_OPTIONS: dict[str, Any] = {
+    "async_mode": "gevent",
+    # Long polling would need sticky sessions.
+    "transports": ["websocket"],
+    # Turns the Origin check off. It protects cookies, and sockets authenticate by token.
+    "cors_allowed_origins": [],
+    # Clients send only their token.
+    "max_http_buffer_size": 4096,
+}
 
 SELECT_ACTIVE_SESSIONS = select(
     AuthSession.id,
@@ -45,9 +55,9 @@ def authenticate_socket(auth: object) -> Caller:
         session_id = None
     caller = find_caller(session_id) if session_id else None
     if caller is None:
-        raise flask_socketio.ConnectionRefusedError(ErrorCode.UNAUTHORIZED)
+        raise SocketRefusedError(ErrorCode.UNAUTHORIZED)
     if caller.is_suspended:
-        raise flask_socketio.ConnectionRefusedError(ErrorCode.ACCOUNT_SUSPENDED)
+        raise SocketRefusedError(ErrorCode.ACCOUNT_SUSPENDED)
     return caller
 
 
@@ -64,15 +74,7 @@ class EventRelay:
         self.session_id_by_socket_id: dict[str, UUID] = {}
         self.has_started = False
         self.is_listening = threading.Event()
-        self.socketio = flask_socketio.SocketIO(
-            app,
-            async_mode="gevent",
-            # Long polling would need sticky sessions.
-            transports=["websocket"],
-            # Turns the Origin check off. It protects cookies, and sockets authenticate by token.
-            cors_allowed_origins=[],
-            max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
-        )
+        self.socketio = flask_socketio.SocketIO(app, **SERVER_OPTIONS)
         self.socketio.on_event("connect", self.handle_connect)
         self.socketio.on_event("disconnect", self.handle_disconnect)
 
@@ -82,7 +84,7 @@ class EventRelay:
             self.has_started = True
             self.socketio.start_background_task(self.run_listener)
         if not self.is_listening.wait(LISTEN_TIMEOUT_SECONDS):
-            raise flask_socketio.ConnectionRefusedError(ErrorCode.SERVICE_UNAVAILABLE)
+            raise SocketRefusedError(ErrorCode.SERVICE_UNAVAILABLE)
         self.session_id_by_socket_id[get_socket_id()] = authenticate_socket(auth).session_id
 
     def handle_disconnect(self, _reason: str) -> None:

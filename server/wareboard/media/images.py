@@ -28,15 +28,18 @@ class EncodedImage:
 def reencode_image(stream: IO[bytes]) -> EncodedImage:
     source = decode_image(stream)
     icc_profile = source.info.get("icc_profile")
-    image = convert_to_jpeg_mode(source)
-    image.thumbnail((FULL_EDGE_PX, FULL_EDGE_PX))
-    width, height = image.size
-    full_jpeg = encode_jpeg(image, icc_profile)
-    image.thumbnail((THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX))
-    thumbnail_jpeg = encode_jpeg(image, icc_profile)
-    return EncodedImage(
-        width, height, {MediaSize.FULL: full_jpeg, MediaSize.THUMBNAIL: thumbnail_jpeg}
-    )
+    full = convert_to_jpeg_mode(source).resize(get_bounded_size(source, FULL_EDGE_PX))
+    thumbnail = full.resize(get_bounded_size(full, THUMBNAIL_EDGE_PX), reducing_gap=2)
+    jpeg_by_size = {
+        MediaSize.FULL: encode_jpeg(full, icc_profile),
+        MediaSize.THUMBNAIL: encode_jpeg(thumbnail, icc_profile),
+    }
+    return EncodedImage(full.width, full.height, jpeg_by_size)
+
+
+def get_bounded_size(image: Image.Image, max_edge_px: int) -> tuple[int, int]:
+    scale = min(1, max_edge_px / max(image.size))
+    return max(1, round(image.width * scale)), max(1, round(image.height * scale))
 
 
 def decode_image(stream: IO[bytes]) -> Image.Image:
@@ -45,8 +48,7 @@ def decode_image(stream: IO[bytes]) -> Image.Image:
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
         # A large JPEG decodes several times faster at a reduced scale.
-        scale = FULL_EDGE_PX / max(image.size)
-        image.draft(None, (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
+        image.draft(None, get_bounded_size(image, FULL_EDGE_PX))
         image.load()
         ImageOps.exif_transpose(image, in_place=True)
     except Image.DecompressionBombError as error:
@@ -78,8 +80,7 @@ def convert_to_jpeg_mode(image: Image.Image) -> Image.Image:
 
 
 def encode_jpeg(image: Image.Image, icc_profile: bytes | None) -> bytes:
-    # save() copies some metadata, such as the JPEG comment, from `info`.
-    image.info.clear()
     output = BytesIO()
-    image.save(output, "JPEG", quality=JPEG_QUALITY, icc_profile=icc_profile)
+    # Without `comment=None`, save() copies the source's JPEG comment.
+    image.save(output, "JPEG", quality=JPEG_QUALITY, icc_profile=icc_profile, comment=None)
     return output.getvalue()

@@ -23,14 +23,17 @@ def tokenize_text(text: str) -> list[str]:
     return TOKEN_PATTERN.findall(folded_text)
 
 
-def build_search_vector(post: NewPost) -> ColumnElement[str]:
+def tokenize_post(post: NewPost) -> list[str]:
     texts: list[str | None] = [post.piece_title, post.caption]
     if process := post.process:
         texts += [process.clay_body, process.cone and f"cone {process.cone}", process.atmosphere]
         for layer in process.layers:
             texts += [layer.material, layer.type, layer.method, layer.location]
-    tokens = tokenize_text(" ".join(text for text in texts if text))
-    return func.array_to_tsvector(cast(tokens, ARRAY(Text)))
+    return tokenize_text(" ".join(text for text in texts if text))
+
+
+def build_search_vector(post: NewPost) -> ColumnElement[str]:
+    return func.array_to_tsvector(cast(tokenize_post(post), ARRAY(Text)))
 
 
 def build_search_query(search: str) -> str:

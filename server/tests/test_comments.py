@@ -1,0 +1,48 @@
+from collections import Counter
+
+from tests.support import create_comment, create_post, get_post, list_ids, run_concurrently
+
+
+def test_comments_list_oldest_first(member, post):
+    comment_ids = [create_comment(member, post)["id"] for _ in range(3)]
+
+    assert list_ids(member, f"/posts/{post['id']}/comments") == comment_ids
+
+
+def test_list_excludes_comments_on_other_posts(member, post):
+    create_comment(member, create_post(member))
+
+    assert list_ids(member, f"/posts/{post['id']}/comments") == []
+
+
+def test_next_page_includes_comments_added_after_the_first_page(member, post):
+    path = f"/posts/{post['id']}/comments"
+    comment_ids = [create_comment(member, post)["id"] for _ in range(3)]
+    cursor = member.get(f"{path}?limit=2").json["nextCursor"]
+    comment_ids.append(create_comment(member, post)["id"])
+
+    assert list_ids(member, path, cursor=cursor) == comment_ids[2:]
+
+
+def test_concurrent_comments_keep_the_count_exact(create_member, author, post):
+    clients = [create_member() for _ in range(10)]
+
+    run_concurrently(lambda client: create_comment(client, post), clients * 2)
+
+    assert get_post(author, post)["commentCount"] == 20
+
+
+def test_concurrent_deletions_of_one_comment_subtract_once(member, post):
+    create_comment(member, post)
+    comment = create_comment(member, post)
+
+    responses = run_concurrently(lambda _: member.delete(f"/comments/{comment['id']}"), range(8))
+
+    assert Counter(response.status_code for response in responses) == {204: 1, 404: 7}
+    assert get_post(member, post)["commentCount"] == 1
+
+
+def test_post_author_cannot_delete_another_members_comment(author, member, post):
+    comment = create_comment(member, post)
+
+    assert author.delete(f"/comments/{comment['id']}").status_code == 403

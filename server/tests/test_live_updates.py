@@ -1,0 +1,188 @@
+"""Sockets connect to gunicorn. Requests run in the test process, so events cross processes."""
+
+import json
+from contextlib import ExitStack
+
+import pytest
+import websocket
+from sqlalchemy import text
+
+from dev.server.configuration import build_environment
+from dev.server.processes import run_api
+from tests.support import (
+    TIMEOUT_SECONDS,
+    create_comment,
+    create_post,
+    moderate_item,
+)
+from wareboard.extensions import db
+from wareboard.live.notifications import publish_event
+from wareboard.models import Post
+from wareboard.schemas.events import PostEventName
+
+# The prefixes of Socket.IO packets inside Engine.IO messages.
+CONNECT, DISCONNECT, EVENT, CONNECT_ERROR = "40", "41", "42", "44"
+
+
+@pytest.fixture(scope="module")
+def api_url(settings):
+    with run_api(build_environment(settings)) as api:
+        yield api.url
+
+
+@pytest.fixture
+def open_socket(api_url):
+    with ExitStack() as stack:
+
+        def open_with_auth(auth, url=api_url):
+            socket = websocket.create_connection(
+                f"{url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket", TIMEOUT_SECONDS
+            )
+            stack.callback(socket.shutdown)
+            socket.recv()
+            socket.send(CONNECT + json.dumps(auth))
+            return socket
+
+        yield open_with_auth
+
+
+@pytest.fixture
+def connect_socket(open_socket):
+    def connect(client, **options):
+        socket = open_socket({"token": client.token}, **options)
+        assert socket.recv().startswith(CONNECT)
+        return socket
+
+    return connect
+
+
+def receive_event(socket):
+    return json.loads(socket.recv().removeprefix(EVENT))
+
+
+def build_event(name, post):
+    return [name, {"postId": post["id"], "authorId": post["author"]["id"]}]
+
+
+def assert_no_pending_event(socket, client):
+    """Events arrive in commit order, so a new post's event is next only if none is pending."""
+    sentinel_post = create_post(client)
+    assert receive_event(socket) == build_event("post.created", sentinel_post)
+
+
+@pytest.mark.parametrize("auth", [{}, {"token": "invalid"}, {"token": 1}])
+def test_socket_without_a_valid_token_is_refused(open_socket, auth):
+    assert open_socket(auth).recv() == CONNECT_ERROR + '{"message":"unauthorized"}'
+
+
+def test_socket_of_a_suspended_account_is_refused(open_socket, create_member):
+    socket = open_socket({"token": create_member(is_suspended=True).token})
+
+    assert socket.recv() == CONNECT_ERROR + '{"message":"account_suspended"}'
+
+
+def test_new_post_reaches_the_sockets_of_every_process(settings, connect_socket, author, member):
+    with run_api(build_environment(settings)) as second_api:
+        sockets = [connect_socket(member), connect_socket(member, url=second_api.url)]
+
+        post = create_post(author)
+
+        events = [receive_event(socket) for socket in sockets]
+    assert events == [build_event("post.created", post)] * 2
+
+
+@pytest.mark.parametrize(
+    ("route", "expected_name"),
+    [
+        ("PUT /posts/{id}/like", "post.changed"),
+        ("POST /posts/{id}/comments", "post.changed"),
+        ("DELETE /posts/{id}", "post.removed"),
+        ("DELETE /account", "post.removed"),
+    ],
+)
+def test_request_emits_an_event(connect_socket, author, member, route, expected_name):
+    socket = connect_socket(member)
+    post = create_post(author)
+    receive_event(socket)
+    method, path = route.format(**post).split()
+
+    author.open(path, method=method, json={"body": "Thanks"})
+
+    assert receive_event(socket) == build_event(expected_name, post)
+
+
+def test_rolled_back_transaction_emits_nothing(app, connect_socket, member, post):
+    socket = connect_socket(member)
+
+    with app.app_context():
+        publish_event(PostEventName.CHANGED, db.session.get_one(Post, post["id"]))
+        db.session.rollback()
+
+    assert_no_pending_event(socket, member)
+
+
+def test_hiding_a_post_removes_it_for_members_and_changes_it_for_its_author(
+    connect_socket, author, member, moderator, post
+):
+    member_socket, author_socket = connect_socket(member), connect_socket(author)
+
+    moderate_item(moderator, post, "hide")
+
+    assert receive_event(member_socket) == build_event("post.removed", post)
+    assert receive_event(author_socket) == build_event("post.changed", post)
+
+
+def test_hidden_post_emits_nothing_to_members(connect_socket, author, member, moderator, post):
+    socket = connect_socket(member)
+    moderate_item(moderator, post, "hide")
+    receive_event(socket)
+
+    create_comment(author, post)
+    author.delete(f"/posts/{post['id']}")
+
+    assert_no_pending_event(socket, member)
+
+
+def test_blocked_author_emits_nothing_to_the_blocker(connect_socket, author, member):
+    socket = connect_socket(member)
+    member.put(f"/blocks/{author.account_id}")
+
+    create_post(author)
+
+    assert_no_pending_event(socket, member)
+
+
+def test_suspension_removes_the_authors_other_posts(connect_socket, author, moderator, post):
+    reported_post = create_post(author)
+    socket = connect_socket(moderator)
+
+    moderate_item(moderator, reported_post, "suspend")
+
+    assert receive_event(socket) == build_event("post.removed", reported_post)
+    assert receive_event(socket) == build_event("post.removed", post)
+
+
+def test_revoked_session_is_disconnected_instead_of_notified(connect_socket, author, member):
+    socket = connect_socket(member)
+    member.post("/auth/logout")
+
+    create_post(author)
+
+    assert socket.recv() == DISCONNECT
+
+
+def test_events_resume_after_the_listener_loses_its_connection(
+    connect_socket, database, author, member
+):
+    connect_socket(author)
+    database.execute(
+        text("""
+            SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+            WHERE datname = current_database() AND query LIKE 'LISTEN%'
+        """)
+    ).one()
+    socket = connect_socket(member)
+
+    post = create_post(author)
+
+    assert receive_event(socket) == build_event("post.created", post)
