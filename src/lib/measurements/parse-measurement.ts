@@ -49,6 +49,11 @@ export function parseWeight(text: string, defaultUnit: WeightUnit): MeasurementR
   return checkRange(result, WEIGHT_RANGE_G, (limit) => formatWeight(limit, defaultUnit));
 }
 
+/** Returns whether `text` has a word or symbol that would replace the default unit. */
+export function includesUnitName(text: string): boolean {
+  return new RegExp(UNIT_NAME, 'i').test(text);
+}
+
 function checkRange(
   result: MeasurementResult,
   { min, max }: Range,

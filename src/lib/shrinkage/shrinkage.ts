@@ -2,15 +2,19 @@ import type { Size } from '@/lib/measurements/format-measurement';
 
 const DIMENSIONS = ['heightMm', 'widthMm'] as const;
 
-/**
- * Returns the fraction that each dimension lost between `formed` and `finished`, for the dimensions
- * that both have. The fraction is negative for a dimension that grew.
- */
-export function getDimensionLosses(formed: Size, finished: Size): number[] {
+interface DimensionLoss {
+  dimension: keyof Size;
+  /** The fraction of the formed length that was lost. It is negative if the dimension grew. */
+  loss: number;
+}
+
+/** Compares the dimensions that are set in both `formed` and `finished`. */
+export function getDimensionLosses(formed: Size, finished: Size): DimensionLoss[] {
   return DIMENSIONS.flatMap((dimension) => {
     const formedMm = formed[dimension];
     const finishedMm = finished[dimension];
-    return formedMm === null || finishedMm === null ? [] : [1 - finishedMm / formedMm];
+    if (formedMm === null || finishedMm === null) return [];
+    return [{ dimension, loss: 1 - finishedMm / formedMm }];
   });
 }
 
@@ -19,7 +23,9 @@ export function getDimensionLosses(formed: Size, finished: Size): number[] {
  * that grew is ignored: it shows a handle, a lid or a slump, not the clay.
  */
 export function measureShrinkage(formed: Size, finished: Size): number | null {
-  const losses = getDimensionLosses(formed, finished).filter((loss) => loss >= 0);
+  const losses = getDimensionLosses(formed, finished)
+    .map(({ loss }) => loss)
+    .filter((loss) => loss >= 0);
   return losses.length === 0 ? null : getMean(losses);
 }
 

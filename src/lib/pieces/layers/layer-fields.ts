@@ -15,6 +15,11 @@ export interface NamedLayer extends DecorationLayer {
   materialName: string | null;
 }
 
+export function pickLayerFields(layer: DecorationLayer): LayerFields {
+  const { materialId, recipeId, materialText, type, method, coats, location, notes } = layer;
+  return { materialId, recipeId, materialText, type, method, coats, location, notes };
+}
+
 /** Returns the material's name, or the layer's type if it names no material. */
 export function getLayerTitle({ materialName, type }: NamedLayer): string {
   return materialName ?? (type && type !== 'other' ? MATERIAL_TYPE_LABELS[type] : 'Unnamed layer');

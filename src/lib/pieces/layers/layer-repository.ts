@@ -68,3 +68,24 @@ export function deleteLayer(database: Database, layerId: string): Promise<void> 
     if (layer) await reindexPieces(transaction, [layer.pieceId]);
   });
 }
+
+/** Moves a layer to `targetIndex`, and writes only the layers whose order changes. */
+export function moveLayer(
+  database: Database,
+  pieceId: string,
+  layerId: string,
+  targetIndex: number,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const layers = await readLayers(transaction, pieceId);
+    const reorderedLayers = layers.filter((layer) => layer.id !== layerId);
+    reorderedLayers.splice(targetIndex, 0, ...layers.filter((layer) => layer.id === layerId));
+    for (const [order, layer] of reorderedLayers.entries()) {
+      if (layer.order === order) continue;
+      await transaction
+        .update(decorationLayers)
+        .set({ order, updatedAt: getNextUpdatedAt(decorationLayers) })
+        .where(eq(decorationLayers.id, layer.id));
+    }
+  });
+}

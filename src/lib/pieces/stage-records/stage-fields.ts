@@ -22,3 +22,28 @@ export const EMPTY_STAGE_FIELDS: FieldsByStage = {
   glazed: { date: null, notes: null, cone: null, atmosphere: null },
   finished: { date: null, notes: null, heightMm: null, widthMm: null, weightG: null },
 };
+
+/** Any subset of the fields of any stage. */
+export type AnyStageFields = Partial<
+  FieldsByStage['formed'] &
+    FieldsByStage['trimmed'] &
+    FieldsByStage['bisque'] &
+    FieldsByStage['glazed'] &
+    FieldsByStage['finished']
+>;
+export type StageFieldName = keyof AnyStageFields;
+
+/** The name of each field inside a sentence. */
+export const STAGE_FIELD_LABELS: Record<StageFieldName, string> = {
+  method: 'method',
+  date: 'date',
+  heightMm: 'height',
+  widthMm: 'width',
+  wetWeightG: 'wet weight',
+  weightG: 'weight',
+  cone: 'cone',
+  atmosphere: 'atmosphere',
+  notes: 'notes',
+};
+
+export const STAGE_FIELD_NAMES = Object.keys(STAGE_FIELD_LABELS) as StageFieldName[];

@@ -1,0 +1,29 @@
+import { and, eq, ne } from 'drizzle-orm';
+
+import type { Executor } from '@/lib/database/database';
+import { pieces, type Piece } from '@/lib/database/schema';
+
+/**
+ * What a copy does when a target has a different value: 'abort' writes nothing to any target,
+ * 'overwrite' replaces the value, and 'skip' keeps it.
+ */
+export type ConflictPolicy = 'abort' | 'overwrite' | 'skip';
+
+/** `changes` has one entry for each piece that was written, with what an undo needs. */
+export type BatchCopyResult<Change> =
+  | { status: 'conflict'; pieceCount: number; fieldLabels: string[] }
+  | { status: 'copied'; changes: Change[] };
+
+/** Returns the other pieces in the batch of `pieceId`, except the abandoned ones. */
+export function readBatchTargets(executor: Executor, pieceId: string): Promise<Piece[]> {
+  const batchId = executor
+    .select({ batchId: pieces.batchId })
+    .from(pieces)
+    .where(eq(pieces.id, pieceId));
+  return executor
+    .select()
+    .from(pieces)
+    .where(
+      and(eq(pieces.batchId, batchId), ne(pieces.id, pieceId), ne(pieces.status, 'abandoned')),
+    );
+}
