@@ -7,3 +7,39 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+.preview-controls {
+  position: fixed;
+  top: 16px;
+  left: 16px;
+  z-index: 1;
+  display: grid;
+  gap: 4px;
+  justify-items: start;
+  font: 13px system-ui;
+}
+
+.preview-controls :is(button, label) {
+  padding: 8px 12px;
+  border: 0;
+  border-radius: 8px;
+  background: #1f1d1a;
+  color: #fff;
+  font: inherit;
+  cursor: pointer;
+}
+
+/* With no space beside the app, the closed control fits in the app's side margin. */
+@media (max-width: 700px) {
+  .preview-controls {
+    top: 45%;
+    left: 0;
+  }
+  .preview-controls button[aria-expanded='false'] {
+    padding: 8px 0;
+    border-radius: 0 6px 6px 0;
+    font-size: 10px;
+    opacity: 0.5;
+    writing-mode: vertical-rl;
+  }
+}

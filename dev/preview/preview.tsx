@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Services } from '@/lib/services/services';
 
+import { PreviewControls } from './preview-controls';
 import { AppRoot } from '../../app-root';
 
 /** The app in a column as wide as a large phone. */
@@ -12,6 +13,7 @@ export function Preview({ services }: { services: Services }): ReactNode {
       <View style={styles.phone}>
         <AppRoot services={services} />
       </View>
+      <PreviewControls />
     </View>
   );
 }
