@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import {
+  WareboardIllustration,
+  type IllustratedPot,
+} from '@/components/illustrations/wareboard-illustration';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { useAccountState } from '@/lib/accounts/account-context';
+import { useExpiryMessage } from '@/lib/accounts/use-expiry-message';
+
+const POTS: IllustratedPot[] = [
+  { shape: 'teapot', stage: 'finished' },
+  { shape: 'cup', stage: 'glazed' },
+  { shape: 'jar', stage: 'bisque' },
+];
+
+export function SignInPrompt(): ReactNode {
+  const { accounts } = useAccountState();
+  const expiryMessage = useExpiryMessage();
+  return (
+    <EmptyState
+      illustration={<WareboardIllustration pots={POTS} />}
+      title="Sign in to join the community"
+      message={
+        expiryMessage
+          ? `You’ve been signed out. ${expiryMessage}`
+          : 'See what other potters are making, learn how they glazed it, and share your own work.'
+      }
+    >
+      <Button label="Sign in" onPress={() => router.push('/sign-in')} />
+      {accounts.length > 0 && (
+        <Button variant="text" label="Switch account" onPress={() => router.navigate('/account')} />
+      )}
+    </EmptyState>
+  );
+}

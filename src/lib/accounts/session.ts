@@ -1,0 +1,78 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { getApiErrorMessage } from '@/lib/api/api-error';
+import type { Account } from '@/lib/api/api-types';
+import type { Credentials, FeedApi } from '@/lib/api/feed-api';
+import { showToast } from '@/lib/feedback/toast';
+import { PostQueue } from '@/lib/post-queue/post-queue';
+import { QueueStorage, type QueueStorageServices } from '@/lib/post-queue/queue-storage';
+import type { CommunityServices } from '@/lib/services/community-services';
+
+import { deletePersistedQueries, startQueryPersistence } from './query-persistence';
+
+const STALE_TIME_MS = 30_000;
+
+export type SessionServices = CommunityServices & QueueStorageServices;
+
+/**
+ * Everything that belongs to the active account. Sessions share no state, so a late result of one
+ * cannot reach another.
+ */
+export interface Session {
+  id: string;
+  account: Account;
+  api: FeedApi;
+  /** Pass it to each query and mutation hook. The client in context belongs to the notebook. */
+  queryClient: QueryClient;
+  postQueue: PostQueue;
+  /** Shows `error` as a toast, unless the session is closed. */
+  showError: (error: unknown) => void;
+  /** Stops all background work. The stored cache and queue remain. */
+  close: () => Promise<void>;
+}
+
+function createSessionQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: STALE_TIME_MS, retry: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+export async function openSession(
+  services: SessionServices,
+  account: Account,
+  credentials: Credentials,
+): Promise<Session> {
+  const api = services.createFeedApi(credentials);
+  const queryClient = createSessionQueryClient();
+  const postQueue = new PostQueue(new QueueStorage(services, account.id), api, services.networkMonitor);
+  postQueue.subscribeToPublished(() => void queryClient.invalidateQueries({ refetchType: 'none' }));
+  await postQueue.open();
+  const stopQueryPersistence = await startQueryPersistence(queryClient, account.id);
+  let isClosed = false;
+
+  return {
+    id: services.generateId(),
+    account,
+    api,
+    queryClient,
+    postQueue,
+    showError: (error) => {
+      if (!isClosed) showToast({ message: getApiErrorMessage(error), isError: true });
+    },
+    close: async () => {
+      isClosed = true;
+      stopQueryPersistence();
+      queryClient.clear();
+      await postQueue.close();
+    },
+  };
+}
+
+/** Deletes the stored query cache and post queue of `accountId`, whose session must be closed. */
+export async function deleteSessionData(services: SessionServices, accountId: string): Promise<void> {
+  await deletePersistedQueries(accountId);
+  await new QueueStorage(services, accountId).deleteQueue();
+}
