@@ -78,6 +78,11 @@ export class PostQueue {
     this.abortAttempt(postId);
   }
 
+  /** Returns false only if the post is still queued and the server is known not to have it. */
+  mayHavePublished(postId: string): boolean {
+    return this.store.getState().posts.find((post) => post.id === postId)?.mayBePublished ?? true;
+  }
+
   /** Sends the posts that are in backoff now. It does not shorten a Retry-After delay. */
   resumeSending(): void {
     this.updatePosts((posts) => posts.map(clearBackoff)).then(
