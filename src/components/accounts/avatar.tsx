@@ -16,7 +16,11 @@ interface AvatarProps {
 }
 
 /** A member's photo over their initial. It is decorative: the name is always beside it. */
-export function Avatar({ profile: { displayName, avatarKey }, size = 36, localUri }: AvatarProps): ReactNode {
+export function Avatar({
+  profile: { displayName, avatarKey },
+  size = 36,
+  localUri,
+}: AvatarProps): ReactNode {
   const styles = useStyles();
   const api = useStore(useAccountManager().store, (state) => state.session?.api);
   const source = useMemo(() => {
@@ -27,10 +31,16 @@ export function Avatar({ profile: { displayName, avatarKey }, size = 36, localUr
 
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
-      <Text variant="bodyStrong" allowFontScaling={false} style={{ fontSize: size * 0.4, lineHeight: size * 0.56 }}>
+      <Text
+        variant="bodyStrong"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.4, lineHeight: size * 0.56 }}
+      >
         {initial.toUpperCase()}
       </Text>
-      {source && <Image source={source} recyclingKey={source.uri} style={StyleSheet.absoluteFill} />}
+      {source && (
+        <Image source={source} recyclingKey={source.uri} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }

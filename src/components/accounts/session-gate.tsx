@@ -59,7 +59,11 @@ function StatusExplanation({ status }: { status: Exclude<AccountStatus, 'member'
           title="This account is suspended"
           message="A moderator suspended it, so it can’t browse or post. Your notebook isn’t affected."
         >
-          <Button variant="tonal" label="Go to Account" onPress={() => router.navigate('/account')} />
+          <Button
+            variant="tonal"
+            label="Go to Account"
+            onPress={() => router.navigate('/account')}
+          />
         </EmptyState>
       );
   }

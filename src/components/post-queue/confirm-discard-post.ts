@@ -2,7 +2,8 @@ import { confirmDestructiveAction } from '@/components/ui/choice-dialog';
 import type { Session } from '@/lib/accounts/session';
 import { showToast } from '@/lib/feedback/toast';
 
-const MAY_BE_POSTED_MESSAGE = 'It may already be posted. If it appears in the Feed, you can delete it there.';
+const MAY_BE_POSTED_MESSAGE =
+  'It may already be posted. If it appears in the Feed, you can delete it there.';
 
 export function confirmDiscardPost({ postQueue, showError }: Session, postId: string): void {
   const hasWarned = postQueue.mayHavePublished(postId);
@@ -15,7 +16,8 @@ export function confirmDiscardPost({ postQueue, showError }: Session, postId: st
     cancelLabel: 'Keep it',
     onConfirm: () => {
       // The queue keeps sending while the dialog is open.
-      if (!hasWarned && postQueue.mayHavePublished(postId)) showToast({ message: MAY_BE_POSTED_MESSAGE });
+      if (!hasWarned && postQueue.mayHavePublished(postId))
+        showToast({ message: MAY_BE_POSTED_MESSAGE });
       postQueue.discardPost(postId).catch(showError);
     },
   });

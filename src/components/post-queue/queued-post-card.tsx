@@ -28,7 +28,11 @@ export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
     <Card style={styles.card}>
       <View style={styles.summary}>
         {firstPhoto && (
-          <Image aria-hidden source={{ uri: session.postQueue.storage.getPhotoUri(firstPhoto) }} style={styles.photo} />
+          <Image
+            aria-hidden
+            source={{ uri: session.postQueue.storage.getPhotoUri(firstPhoto) }}
+            style={styles.photo}
+          />
         )}
         <View style={styles.text}>
           <Text variant="bodyStrong" numberOfLines={1}>
@@ -41,7 +45,11 @@ export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
         </View>
       </View>
       <View style={styles.actions}>
-        <Button variant="plain" label="Discard" onPress={() => confirmDiscardPost(session, post.id)} />
+        <Button
+          variant="plain"
+          label="Discard"
+          onPress={() => confirmDiscardPost(session, post.id)}
+        />
         <Button
           variant="text"
           label="Retry"
@@ -56,7 +64,12 @@ export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
 const useStyles = createStylesHook((colors) => ({
   card: { padding: 0, marginBottom: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  photo: { width: 64, height: 64, borderRadius: radii.input, backgroundColor: colors.surfaceVariant },
+  photo: {
+    width: 64,
+    height: 64,
+    borderRadius: radii.input,
+    backgroundColor: colors.surfaceVariant,
+  },
   text: { flex: 1, gap: spacing.xs },
   actions: {
     flexDirection: 'row',

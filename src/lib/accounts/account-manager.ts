@@ -6,7 +6,12 @@ import type { Account, SignInResult } from '@/lib/api/api-types';
 import { logError } from '@/lib/errors/log-error';
 import { QueueStorage } from '@/lib/post-queue/queue-storage';
 
-import { readAccountList, upsertAccount, writeAccountList, type AccountList } from './account-storage';
+import {
+  readAccountList,
+  upsertAccount,
+  writeAccountList,
+  type AccountList,
+} from './account-storage';
 import { deletePersistedQueries } from './query-persistence';
 import { deleteSessionData, openSession, type Session, type SessionServices } from './session';
 
@@ -69,7 +74,8 @@ export class AccountManager {
       }
       const previousId = this.state.currentAccount?.id;
       await this.closeSession();
-      if (previousId && previousId !== accountId) await deleteSessionData(this.services, previousId);
+      if (previousId && previousId !== accountId)
+        await deleteSessionData(this.services, previousId);
       await this.saveAccountList({ currentAccount: account });
       await this.startSession(account, token);
       return account;
@@ -97,7 +103,8 @@ export class AccountManager {
         accounts: upsertAccount(accounts, account),
         currentAccount: currentAccount?.id === account.id ? account : currentAccount,
       });
-      if (session?.account.id === account.id) this.store.setState({ session: { ...session, account } });
+      if (session?.account.id === account.id)
+        this.store.setState({ session: { ...session, account } });
     });
   }
 
@@ -154,7 +161,9 @@ export class AccountManager {
   /** Signs the account out locally, and keeps its post queue. */
   private async removeAccount(accountId: string): Promise<void> {
     if (this.state.session?.account.id === accountId) await this.closeSession();
-    await this.saveAccountList({ accounts: this.state.accounts.filter(({ id }) => id !== accountId) });
+    await this.saveAccountList({
+      accounts: this.state.accounts.filter(({ id }) => id !== accountId),
+    });
     await deletePersistedQueries(accountId);
     await this.services.tokenStore.deleteToken(accountId);
   }

@@ -47,7 +47,11 @@ export async function openSession(
 ): Promise<Session> {
   const api = services.createFeedApi(credentials);
   const queryClient = createSessionQueryClient();
-  const postQueue = new PostQueue(new QueueStorage(services, account.id), api, services.networkMonitor);
+  const postQueue = new PostQueue(
+    new QueueStorage(services, account.id),
+    api,
+    services.networkMonitor,
+  );
   postQueue.subscribeToPublished(() => void queryClient.invalidateQueries({ refetchType: 'none' }));
   await postQueue.open();
   const stopQueryPersistence = await startQueryPersistence(queryClient, account.id);
@@ -72,7 +76,10 @@ export async function openSession(
 }
 
 /** Deletes the stored query cache and post queue of `accountId`, whose session must be closed. */
-export async function deleteSessionData(services: SessionServices, accountId: string): Promise<void> {
+export async function deleteSessionData(
+  services: SessionServices,
+  accountId: string,
+): Promise<void> {
   await deletePersistedQueries(accountId);
   await new QueueStorage(services, accountId).deleteQueue();
 }

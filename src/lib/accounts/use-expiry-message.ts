@@ -17,6 +17,9 @@ export function useExpiryMessage(): string | null {
     gcTime: 0,
   });
   if (!expiredAccount) return null;
-  const purpose = unsentCount > 0 ? `to send ${formatCount(unsentCount, 'waiting post')}` : 'to return to the community';
+  const purpose =
+    unsentCount > 0
+      ? `to send ${formatCount(unsentCount, 'waiting post')}`
+      : 'to return to the community';
   return `Sign in again as ${expiredAccount.email} ${purpose}.`;
 }

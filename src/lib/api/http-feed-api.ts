@@ -70,7 +70,9 @@ export class HttpFeedApi implements FeedApi {
       mimeType: 'image/jpeg',
       headers: this.headers,
     });
-    return this.readData(upload.then((response) => parseUploadResponse<Api.UploadedMedia>(response)));
+    return this.readData(
+      upload.then((response) => parseUploadResponse<Api.UploadedMedia>(response)),
+    );
   }
 
   getMediaSource(key: string, size: Api.MediaSize): MediaSource {

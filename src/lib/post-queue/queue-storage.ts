@@ -49,7 +49,13 @@ export class QueueStorage {
       await fileStore.moveFile(await this.resizePhoto(uri, index), this.getPath(fileName));
       photos.push({ sourceId, fileName, remoteKey: null });
     }
-    return { id: generateId(), content: draft.content, photos, mayBePublished: false, failure: null };
+    return {
+      id: generateId(),
+      content: draft.content,
+      photos,
+      mayBePublished: false,
+      failure: null,
+    };
   }
 
   getPhotoUri(photo: QueuedPhoto): string {

@@ -17,6 +17,7 @@ export const secureTokenStore: TokenStore = {
       logError('SecureStore.getItemAsync', error);
       return null;
     }),
-  writeToken: (accountId, token) => SecureStore.setItemAsync(getTokenKey(accountId), token, OPTIONS),
+  writeToken: (accountId, token) =>
+    SecureStore.setItemAsync(getTokenKey(accountId), token, OPTIONS),
   deleteToken: (accountId) => SecureStore.deleteItemAsync(getTokenKey(accountId), OPTIONS),
 };
