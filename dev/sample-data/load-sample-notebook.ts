@@ -10,6 +10,7 @@ import { createTimestamps } from '@/lib/database/timestamps';
 import { stageColors } from '@/components/ui/theme';
 import { getPotShapeName } from '@/lib/domain/pot-shape-name';
 import type { Stage } from '@/lib/domain/stages';
+import { reindexLibrary } from '@/lib/library-index/reindex-library';
 import { getMediaPath } from '@/lib/media/media-paths';
 import type { Notebook } from '@/lib/notebook/notebook-context';
 import { reindexAllPieces } from '@/lib/piece-index/reindex-pieces';
@@ -32,6 +33,7 @@ export function loadSampleNotebook({
     const context: LoadContext = { transaction, fileStore, generateId, idsByName: new Map() };
     await insertLibrary(context);
     await insertPieces(context);
+    await reindexLibrary(transaction);
     await reindexAllPieces(transaction);
   });
 }
