@@ -1,0 +1,26 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { MediaViewer } from '@/components/media/viewer/media-viewer';
+import { RecordLoader } from '@/components/ui/query-states';
+import { ForceDarkContext } from '@/components/ui/theme';
+import type { Media } from '@/lib/database/schema';
+import { viewerParamsSchema } from '@/lib/media/media-routes';
+import { useOwnerMedia } from '@/lib/media/use-media';
+
+function hasItems(items: Media[]): items is [Media, ...Media[]] {
+  return items.length > 0;
+}
+
+export default function MediaViewerRoute(): ReactNode {
+  const { id, ownerId, stage } = viewerParamsSchema.parse(useLocalSearchParams());
+  const { data, isError, refetch } = useOwnerMedia(ownerId, stage);
+  const query = { data: data && (hasItems(data) ? data : null), isError, refetch };
+  return (
+    <ForceDarkContext value>
+      <RecordLoader query={query} noun="photo">
+        {(items) => <MediaViewer items={items} initialMediaId={id} />}
+      </RecordLoader>
+    </ForceDarkContext>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import type { Media } from '@/lib/database/schema';
+import { usePieceDetail } from '@/lib/pieces/detail/use-piece-detail';
+import { useSetPieceCover } from '@/lib/pieces/use-piece-actions';
+
+/** Makes `photo` the chosen cover of its piece, which newer photos do not replace. */
+export function CoverButton({ photo }: { photo: Media }): ReactNode {
+  const { data: detail } = usePieceDetail(photo.ownerId);
+  const setCover = useSetPieceCover(photo.ownerId);
+  const isChosenCover = detail?.coverMediaId === photo.id;
+  return (
+    <Button
+      variant={isChosenCover ? 'tonal' : 'neutral'}
+      icon={isChosenCover ? 'star' : 'star-outline'}
+      label={isChosenCover ? 'Cover photo' : 'Set as cover'}
+      aria-disabled={isChosenCover}
+      onPress={() => !isChosenCover && setCover.mutate(photo.id)}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+
+import { spacing } from '@/components/ui/theme';
+import { navigateBack } from '@/lib/navigation/navigate-back';
+
+import { useLayoutSize } from '../use-layout-size';
+
+const MAX_ZOOM_SCALE = 4;
+// Each mounted page holds a full-size bitmap.
+const MOUNTED_PAGE_COUNT = 3;
+
+export interface GalleryPage {
+  id: string;
+  widthPx: number | null;
+  heightPx: number | null;
+}
+
+export interface GalleryPagerProps<Item> {
+  items: Item[];
+  index: number;
+  onIndexChange: (index: number) => void;
+  /** Returns content that fills a frame with the aspect ratio of `item`. */
+  renderItem: (item: Item, index: number) => ReactNode;
+  onTap?: () => void;
+}
+
+/** Pages that the user swipes, pinches and double-taps. A swipe down closes the screen. */
+export function GalleryPager<Item extends GalleryPage>({
+  items,
+  index,
+  onIndexChange,
+  renderItem,
+  onTap,
+}: GalleryPagerProps<Item>): ReactNode {
+  const galleryRef = useRef<GalleryRefType>(null);
+  const visibleIndexRef = useRef(index);
+  const { size, onLayout } = useLayoutSize();
+
+  useEffect(() => {
+    // After a swipe the page is already visible, and `setIndex` would interrupt the next swipe.
+    if (index !== visibleIndexRef.current) galleryRef.current?.setIndex(index);
+  }, [index]);
+
+  function handleIndexChange(visibleIndex: number): void {
+    visibleIndexRef.current = visibleIndex;
+    onIndexChange(visibleIndex);
+  }
+
+  function getFrameSize({ widthPx, heightPx }: Item): typeof size {
+    return widthPx && heightPx ? fitContainer(widthPx / heightPx, size) : size;
+  }
+
+  return (
+    <View style={styles.pager} onLayout={onLayout}>
+      <Gallery
+        ref={galleryRef}
+        data={items}
+        keyExtractor={(item) => item.id}
+        initialIndex={index}
+        windowSize={MOUNTED_PAGE_COUNT}
+        maxScale={MAX_ZOOM_SCALE}
+        gap={spacing.lg}
+        tapOnEdgeToItem={false}
+        onIndexChange={handleIndexChange}
+        onTap={onTap}
+        onSwipe={(direction) => direction === 'down' && navigateBack()}
+        renderItem={(item, itemIndex) => (
+          <View aria-hidden={itemIndex !== index} style={getFrameSize(item)}>
+            {renderItem(item, itemIndex)}
+          </View>
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flex: 1 },
+});

@@ -1,0 +1,47 @@
+import { CameraView } from 'expo-camera';
+import { useImperativeHandle, useRef, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { CameraViewProps } from '@/lib/services/media-services';
+
+export function NativeCameraView({
+  ref,
+  mode,
+  facing,
+  isMuted,
+  flashMode,
+  onReady,
+  onError,
+}: CameraViewProps): ReactNode {
+  const cameraRef = useRef<CameraView>(null);
+
+  useImperativeHandle(ref, () => ({
+    takePhoto: async () => {
+      const picture = await cameraRef.current?.takePictureAsync();
+      if (!picture) throw new Error('takePictureAsync returned no picture');
+      return picture.uri;
+    },
+    recordVideo: async (maxDurationS) => {
+      const recording = await cameraRef.current?.recordAsync({ maxDuration: maxDurationS });
+      if (!recording) throw new Error('recordAsync returned no recording');
+      return recording.uri;
+    },
+    stopRecording: () => cameraRef.current?.stopRecording(),
+  }));
+
+  return (
+    <CameraView
+      ref={cameraRef}
+      mode={mode === 'photo' ? 'picture' : 'video'}
+      facing={facing}
+      mute={isMuted}
+      flash={mode === 'photo' ? flashMode : 'off'}
+      enableTorch={mode === 'video' && flashMode === 'on'}
+      // The app is locked to portrait, and a photo taken sideways must still be upright.
+      responsiveOrientationWhenOrientationLocked
+      onCameraReady={onReady}
+      onMountError={({ message }) => onError(new Error(message))}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
