@@ -9,7 +9,7 @@ import { useSetPieceCover } from '@/lib/pieces/use-piece-actions';
 export function CoverButton({ photo }: { photo: Media }): ReactNode {
   const { data: detail } = usePieceDetail(photo.ownerId);
   const setCover = useSetPieceCover(photo.ownerId);
-  const isChosenCover = detail?.coverMediaId === photo.id;
+  const isChosenCover = detail?.piece.coverMediaId === photo.id;
   return (
     <Button
       variant={isChosenCover ? 'tonal' : 'neutral'}
