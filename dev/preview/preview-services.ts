@@ -19,7 +19,7 @@ export async function createPreviewServices(): Promise<Services> {
     shareText: (text) => navigator.clipboard.writeText(text),
     Pager: FakePager,
     DatePicker: FakeDatePicker,
-    ...createPreviewMediaServices(fileStore),
+    ...createPreviewMediaServices(),
     ...createPreviewBackupServices(fileStore),
     ...createPreviewCommunityServices(fileStore),
   };

@@ -4,12 +4,18 @@ import type { ReactNode } from 'react';
 import { ActionMenuHost } from '@/components/ui/action-menu';
 import { ChoiceDialogHost } from '@/components/ui/choice-dialog';
 import { OverlayHost } from '@/components/ui/overlay';
+import { useMediaStartup } from '@/lib/media/use-media-startup';
 
 /** No route uses a modal presentation, because a native modal would cover `OverlayHost`. */
 export function RootNavigator(): ReactNode {
+  useMediaStartup();
   return (
     <OverlayHost>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="camera" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="media/[id]" options={{ animation: 'fade' }} />
+      </Stack>
       <ActionMenuHost />
       <ChoiceDialogHost />
     </OverlayHost>
