@@ -1,14 +1,22 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { AccountExitActions } from '@/components/accounts/account-exit-actions';
+import { AccountSummary } from '@/components/accounts/account-summary';
+import { CommunityLinks } from '@/components/accounts/community-links';
+import { DeviceAccounts } from '@/components/accounts/device-accounts';
+import { SessionGate } from '@/components/accounts/session-gate';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
+import { useAccountState } from '@/lib/accounts/account-context';
 
 export default function AccountRoute(): ReactNode {
+  const { session } = useAccountState();
   return (
     <Screen header={<TabHeader title="Account" />}>
       <ScreenScrollView>
+        <AccountSummary />
         <ListGroup title="On this phone">
           <ListRow
             icon="shield-checkmark-outline"
@@ -29,6 +37,11 @@ export default function AccountRoute(): ReactNode {
             onPress={() => router.push('/about')}
           />
         </ListGroup>
+        <SessionGate fallback={null}>
+          <CommunityLinks />
+        </SessionGate>
+        <DeviceAccounts />
+        {session && <AccountExitActions key={session.id} session={session} />}
       </ScreenScrollView>
     </Screen>
   );

@@ -8,6 +8,8 @@ import { createStylesHook, radii } from '@/components/ui/theme';
 import { useAccountManager } from '@/lib/accounts/account-context';
 import type { Profile } from '@/lib/api/api-types';
 
+export const DEFAULT_AVATAR_SIZE = 36;
+
 interface AvatarProps {
   profile: Pick<Profile, 'displayName' | 'avatarKey'>;
   size?: number;
@@ -18,7 +20,7 @@ interface AvatarProps {
 /** A member's photo over their initial. It is decorative: the name is always beside it. */
 export function Avatar({
   profile: { displayName, avatarKey },
-  size = 36,
+  size = DEFAULT_AVATAR_SIZE,
   localUri,
 }: AvatarProps): ReactNode {
   const styles = useStyles();

@@ -40,7 +40,6 @@ function StatusExplanation({ status }: { status: Exclude<AccountStatus, 'member'
     case 'loading':
       return <LoadingState />;
     case 'signed_out':
-    case 'expired':
       return <SignInPrompt />;
     case 'new_member':
       return (

@@ -16,7 +16,8 @@ import { deletePersistedQueries } from './query-persistence';
 import { deleteSessionData, openSession, type Session, type SessionServices } from './session';
 
 export interface AccountState extends AccountList {
-  isLoaded: boolean;
+  /** True during startup and while the active account changes. */
+  isLoading: boolean;
   /** The session of `currentAccount`, if that account is signed in. */
   session: Session | null;
 }
@@ -24,7 +25,7 @@ export interface AccountState extends AccountList {
 /** The accounts on this device. Changes run serially, and each names the account that it affects. */
 export class AccountManager {
   readonly store = createStore<AccountState>(() => ({
-    isLoaded: false,
+    isLoading: true,
     accounts: [],
     currentAccount: null,
     session: null,
@@ -36,18 +37,14 @@ export class AccountManager {
 
   /** Restores the stored accounts. It needs no connection. */
   open(): Promise<void> {
-    return this.mutex.runExclusive(async () => {
-      try {
-        const { accounts, currentAccount } = await readAccountList();
-        this.store.setState({ accounts, currentAccount });
-        const account = accounts.find(({ id }) => id === currentAccount?.id);
-        if (!account) return;
-        const token = await this.services.tokenStore.readToken(account.id);
-        if (token === null) await this.removeAccount(account.id);
-        else await this.startSession(account, token);
-      } finally {
-        this.store.setState({ isLoaded: true });
-      }
+    return this.changeSession(async () => {
+      const { accounts, currentAccount } = await readAccountList();
+      this.store.setState({ accounts, currentAccount });
+      const account = accounts.find(({ id }) => id === currentAccount?.id);
+      if (!account) return;
+      const token = await this.services.tokenStore.readToken(account.id);
+      if (token === null) await this.removeAccount(account.id);
+      else await this.startSession(account, token);
     });
   }
 
@@ -64,8 +61,8 @@ export class AccountManager {
   }
 
   /** Deletes the query cache and the post queue of the previous account, if it is another account. */
-  activateAccount(accountId: string): Promise<Account> {
-    return this.mutex.runExclusive(async () => {
+  activateAccount(accountId: string): Promise<void> {
+    return this.changeSession(async () => {
       const account = this.findAccount(accountId);
       const token = await this.services.tokenStore.readToken(accountId);
       if (!account || token === null) {
@@ -78,7 +75,6 @@ export class AccountManager {
         await deleteSessionData(this.services, previousId);
       await this.saveAccountList({ currentAccount: account });
       await this.startSession(account, token);
-      return account;
     });
   }
 
@@ -86,11 +82,12 @@ export class AccountManager {
   signOut(accountId: string): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const { session, currentAccount } = this.state;
+      if (currentAccount?.id === accountId) {
+        await this.saveAccountList({ currentAccount: null });
+        session?.api.logOut().catch((error: unknown) => logUnlessApiError('logOut', error));
+      }
       await this.removeAccount(accountId);
       await deleteSessionData(this.services, accountId);
-      if (currentAccount?.id !== accountId) return;
-      await this.saveAccountList({ currentAccount: null });
-      session?.api.logOut().catch((error: unknown) => logUnlessApiError('logOut', error));
     });
   }
 
@@ -134,6 +131,13 @@ export class AccountManager {
 
   private findAccount(accountId: string): Account | undefined {
     return this.state.accounts.find(({ id }) => id === accountId);
+  }
+
+  private changeSession(applyChange: () => Promise<void>): Promise<void> {
+    return this.mutex.runExclusive(() => {
+      this.store.setState({ isLoading: true });
+      return applyChange().finally(() => this.store.setState({ isLoading: false }));
+    });
   }
 
   private async startSession(account: Account, token: string): Promise<void> {

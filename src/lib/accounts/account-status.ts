@@ -1,18 +1,17 @@
+import type { Account } from '@/lib/api/api-types';
+
 import type { AccountState } from './account-manager';
+import type { AccountList } from './account-storage';
 
-/** 'expired' means that the server rejected the token of `currentAccount`. */
-export type AccountStatus =
-  'loading' | 'signed_out' | 'expired' | 'suspended' | 'new_member' | 'member';
+export type AccountStatus = 'loading' | 'signed_out' | 'suspended' | 'new_member' | 'member';
 
-export function getAccountStatus({
-  isLoaded,
-  accounts,
-  currentAccount,
-  session,
-}: AccountState): AccountStatus {
-  if (!isLoaded) return 'loading';
-  if (session?.account.isSuspended) return 'suspended';
-  if (session) return session.account.hasAcceptedGuidelines ? 'member' : 'new_member';
-  const hasExpired = currentAccount && !accounts.some(({ id }) => id === currentAccount.id);
-  return hasExpired ? 'expired' : 'signed_out';
+export function getAccountStatus({ isLoading, session }: AccountState): AccountStatus {
+  if (!session) return isLoading ? 'loading' : 'signed_out';
+  if (session.account.isSuspended) return 'suspended';
+  return session.account.hasAcceptedGuidelines ? 'member' : 'new_member';
+}
+
+/** Returns the account that was active until the server rejected its token, or null. */
+export function getExpiredAccount({ accounts, currentAccount }: AccountList): Account | null {
+  return accounts.some(({ id }) => id === currentAccount?.id) ? null : currentAccount;
 }

@@ -3,18 +3,17 @@ import { useQuery } from '@tanstack/react-query';
 import { formatCount } from '@/lib/text/format-text';
 
 import { useAccountManager, useAccountState } from './account-context';
-import { getAccountStatus } from './account-status';
+import { getExpiredAccount } from './account-status';
 
 /** Returns what to tell a user whom the server signed out, or null for any other user. */
 export function useExpiryMessage(): string | null {
   const accountManager = useAccountManager();
-  const state = useAccountState();
-  const expiredAccount = getAccountStatus(state) === 'expired' ? state.currentAccount : null;
+  const expiredAccount = getExpiredAccount(useAccountState());
   const { data: unsentCount = 0 } = useQuery({
     queryKey: ['unsent-post-count', expiredAccount?.id],
     queryFn: () => accountManager.countUnsentPosts(),
     enabled: expiredAccount !== null,
-    gcTime: 0,
+    staleTime: 0,
   });
   if (!expiredAccount) return null;
   const purpose =

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/components/ui/theme';
+import { useAccountState } from '@/lib/accounts/account-context';
+import { getAccountStatus } from '@/lib/accounts/account-status';
+
+import { Avatar } from './avatar';
+import { SignedOutCard } from './signed-out-card';
+
+/** The top of the Account tab: who is signed in, and the next step for them. */
+export function AccountSummary(): ReactNode {
+  const state = useAccountState();
+  const status = getAccountStatus(state);
+  // During a switch, `currentAccount` keeps the card in place.
+  const account = status === 'signed_out' ? null : state.currentAccount;
+  if (!account) return status === 'loading' ? null : <SignedOutCard />;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.profile}>
+        <Avatar profile={account} size={64} />
+        <View style={styles.text}>
+          <Text role="heading" variant="title">
+            {account.displayName}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {account.email}
+          </Text>
+        </View>
+      </View>
+      {status === 'suspended' && (
+        <Banner
+          tone="warning"
+          message="A moderator suspended this account. You can sign out or delete it. Your notebook isn’t affected."
+        />
+      )}
+      {status === 'new_member' && (
+        <Button label="Finish your profile" onPress={() => router.push('/account/welcome')} />
+      )}
+      {status === 'member' && (
+        <Button
+          variant="tonal"
+          label="Edit profile"
+          onPress={() => router.push('/account/profile')}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  profile: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  text: { flex: 1 },
+});

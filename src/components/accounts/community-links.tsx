@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ListGroup, ListRow } from '@/components/ui/list';
+import { useSession } from '@/lib/accounts/session-context';
+
+export function CommunityLinks(): ReactNode {
+  const { account } = useSession();
+  return (
+    <ListGroup title="Community">
+      <ListRow
+        icon="images-outline"
+        title="Your posts"
+        onPress={() =>
+          router.push({
+            pathname: '/posts/browse',
+            params: { authorId: account.id, title: 'Your posts' },
+          })
+        }
+      />
+      <ListRow
+        icon="ban-outline"
+        title="Blocked accounts"
+        onPress={() => router.push('/account/blocked')}
+      />
+      {account.isModerator && (
+        <ListRow
+          icon="flag-outline"
+          title="Moderation"
+          subtitle="Review reported posts and comments"
+          onPress={() => router.push('/moderation')}
+        />
+      )}
+    </ListGroup>
+  );
+}
