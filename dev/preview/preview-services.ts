@@ -21,6 +21,6 @@ export async function createPreviewServices(): Promise<Services> {
     DatePicker: FakeDatePicker,
     ...createPreviewMediaServices(),
     ...createPreviewBackupServices(fileStore),
-    ...createPreviewCommunityServices(fileStore),
+    ...createPreviewCommunityServices(),
   };
 }

@@ -2,6 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
+import { CommunityProvider } from '@/components/accounts/community-provider';
 import { AppProviders } from '@/components/shell/app-providers';
 import { FatalErrorScreen } from '@/components/shell/fatal-error-screen';
 import { NotebookProvider } from '@/components/shell/notebook-provider';
@@ -23,7 +24,9 @@ export default function RootLayout(): ReactNode {
   return (
     <AppProviders>
       <NotebookProvider>
-        <RootNavigator />
+        <CommunityProvider>
+          <RootNavigator />
+        </CommunityProvider>
       </NotebookProvider>
     </AppProviders>
   );
