@@ -54,3 +54,7 @@ export async function createVideoSource(fileStore, durationS = 12) {
 export async function listMediaFileNames(fileStore) {
   return (await fileStore.listFiles(MEDIA_DIRECTORY)).map((file) => file.name);
 }
+
+export async function readFileText(fileStore, path) {
+  return new TextDecoder().decode(await fileStore.readBytes(path));
+}
