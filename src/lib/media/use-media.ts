@@ -9,7 +9,8 @@ import { useServices } from '@/lib/services/services-context';
 import { addMediaBatch, type MediaBatch } from './add-media-batch';
 import { deleteMedia } from './delete-media';
 import { listOwnerMedia } from './list-media';
-import { getThumbnailUri, type MediaFile } from './thumbnails';
+import { getMediaPath } from './media-paths';
+import { findFileUri, getThumbnailUri, type MediaFile } from './thumbnails';
 
 /** Returns the media of `ownerId`, or of its `stage` only, in stage order and then oldest first. */
 export function useOwnerMedia(ownerId: string, stage?: Stage): UseQueryResult<Media[]> {
@@ -23,6 +24,15 @@ export function useThumbnailUri(file: MediaFile): string | null | undefined {
   const services = useServices();
   const query = useNotebookQuery(['thumbnail', file.fileName], () =>
     getThumbnailUri(services, file),
+  );
+  return query.isError ? null : query.data;
+}
+
+/** Returns undefined while loading, and null if the media file is missing. */
+export function useMediaFileUri(fileName: string): string | null | undefined {
+  const { fileStore } = useServices();
+  const query = useNotebookQuery(['media-file', fileName], () =>
+    findFileUri(fileStore, getMediaPath(fileName)),
   );
   return query.isError ? null : query.data;
 }
