@@ -1,22 +1,23 @@
-import { router } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { WareboardIllustration } from '@/components/illustrations/wareboard-illustration';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { EmptyNotebook } from '@/components/pieces/list/empty-states';
+import { FoldersButton } from '@/components/pieces/list/notebook-header';
+import { PieceBrowser } from '@/components/pieces/list/piece-browser';
+import { QueryView } from '@/components/ui/query-states';
 import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
+import { useHasPieces } from '@/lib/pieces/list/use-piece-list';
 
 export default function NotebookRoute(): ReactNode {
+  const { folderId = null } = useLocalSearchParams<{ folderId?: string }>();
+  const hasPiecesQuery = useHasPieces();
+
+  // The key clears the search and the filters, so that a folder opens with all of its pieces.
+  if (hasPiecesQuery.data) return <PieceBrowser key={folderId} folderId={folderId} />;
   return (
-    <Screen header={<TabHeader title="Notebook" />}>
-      <EmptyState
-        illustration={<WareboardIllustration />}
-        title="No pieces yet"
-        message="Follow each pot from wet clay to the final firing. Record only what you want."
-      >
-        <Button icon="add" label="New Piece" onPress={() => router.push('/pieces/new')} />
-      </EmptyState>
+    <Screen header={<TabHeader title="Notebook" actions={<FoldersButton isLastAction />} />}>
+      <QueryView query={hasPiecesQuery}>{() => <EmptyNotebook folderId={folderId} />}</QueryView>
     </Screen>
   );
 }

@@ -1,4 +1,9 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQueryClient,
+  type QueryClient,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 
 import { showWriteError } from '@/lib/feedback/toast';
 
@@ -12,13 +17,20 @@ export type NotebookMutation<Variables = void, Result = void> = UseMutationResul
   Variables
 >;
 
+type RefreshQueries<Variables> = (
+  queryClient: QueryClient,
+  notebook: Notebook,
+  variables: Variables,
+) => Promise<void>;
+
 /**
- * Runs one user action: saves pending edits, calls `writeData`, then refreshes the notebook queries.
+ * Runs one user action: saves pending edits, calls `writeData`, then `refreshQueries`.
  * A failure is shown as a toast. `onSuccess` runs before the refresh, even if the caller unmounted.
  */
 export function useNotebookMutation<Variables = void, Result = void>(
   writeData: (notebook: Notebook, variables: Variables) => Promise<Result>,
   onSuccess?: (result: Result, variables: Variables) => void,
+  refreshQueries: RefreshQueries<Variables> = invalidateNotebookQueries,
 ): NotebookMutation<Variables, Result> {
   const notebook = useNotebook();
   const queryClient = useQueryClient();
@@ -29,6 +41,6 @@ export function useNotebookMutation<Variables = void, Result = void>(
     },
     onSuccess,
     onError: showWriteError,
-    onSettled: () => invalidateNotebookQueries(queryClient),
+    onSettled: (_result, _error, variables) => refreshQueries(queryClient, notebook, variables),
   });
 }

@@ -8,13 +8,13 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import type { Database } from '@/lib/database/database';
 import type { Page } from '@/lib/database/page';
 
 import { useNotebook } from './notebook-context';
-
-const NOTEBOOK_QUERY_KEY = 'notebook';
+import { NOTEBOOK_QUERY_KEY } from './notebook-query-key';
 
 // An unobserved result is dropped at once, so a form never starts from outdated values.
 const GC_TIME_MS = 0;
@@ -39,17 +39,22 @@ export function useNotebookQuery<Data>(
   });
 }
 
-/** Like `useNotebookQuery` for a paged list. It keeps the previous items while `queryKey` changes. */
+/**
+ * Like `useNotebookQuery` for a paged list. It keeps the previous items while `queryKey` changes.
+ * While another screen covers the list, the refetch is deferred until the list is focused again.
+ */
 export function useNotebookPages<Item, Cursor>(
   queryKey: QueryKey,
   readPage: (database: Database, cursor: Cursor | null) => Promise<Page<Item, Cursor>>,
 ): UseInfiniteQueryResult<Item[]> {
   const { database } = useNotebook();
+  const isFocused = useIsFocused();
   return useInfiniteQuery<Page<Item, Cursor>, Error, Item[], QueryKey, { cursor: Cursor | null }>({
     queryKey: [NOTEBOOK_QUERY_KEY, ...queryKey],
     queryFn: ({ pageParam }) => readPage(database, pageParam.cursor),
     initialPageParam: { cursor: null },
     getNextPageParam: ({ nextCursor }) => (nextCursor === null ? null : { cursor: nextCursor }),
+    enabled: isFocused,
     select: flattenPages,
     placeholderData: keepPreviousData,
     gcTime: GC_TIME_MS,

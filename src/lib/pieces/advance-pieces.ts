@@ -66,6 +66,10 @@ export function canAdvance({ stage, status }: Pick<Piece, 'stage' | 'status'>): 
   return status !== 'abandoned' && stage !== 'finished';
 }
 
+export function getAdvancedIds({ transitions }: AdvanceResult): string[] {
+  return transitions.flatMap((transition) => getIds(transition.pieces));
+}
+
 /** Returns the text of the toast that follows an Advance. */
 export function describeAdvance({ transitions, skippedCount }: AdvanceResult): string {
   const movedPieces = transitions.flatMap((transition) => transition.pieces);

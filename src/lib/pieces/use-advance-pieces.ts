@@ -5,7 +5,14 @@ import { logError } from '@/lib/errors/log-error';
 import { showToast } from '@/lib/feedback/toast';
 import { useNotebookMutation } from '@/lib/notebook/use-notebook-mutation';
 
-import { advancePieces, describeAdvance, undoAdvance, type AdvanceResult } from './advance-pieces';
+import {
+  advancePieces,
+  describeAdvance,
+  getAdvancedIds,
+  undoAdvance,
+  type AdvanceResult,
+} from './advance-pieces';
+import { refreshCardsInPlace } from './list/card-cache';
 
 export const ADVANCE_THROTTLE_MS = 300;
 
@@ -21,8 +28,11 @@ export function useAdvancePieces(): AdvanceAction {
   // A second tap can arrive before the render that disables the button.
   const isThrottledRef = useRef(false);
 
-  const undoMutation = useNotebookMutation(({ database }, result: AdvanceResult) =>
-    undoAdvance(database, result),
+  const undoMutation = useNotebookMutation(
+    ({ database }, result: AdvanceResult) => undoAdvance(database, result),
+    undefined,
+    (queryClient, notebook, result) =>
+      refreshCardsInPlace(queryClient, notebook, getAdvancedIds(result)),
   );
   const advanceMutation = useNotebookMutation(
     ({ database }, pieceIds: readonly string[]) => advancePieces(database, pieceIds),
@@ -33,6 +43,7 @@ export function useAdvancePieces(): AdvanceAction {
         action: result.transitions.length > 0 ? undoAction : undefined,
       });
     },
+    refreshCardsInPlace,
   );
 
   useEffect(() => {

@@ -1,0 +1,5 @@
+import type { Control } from 'react-hook-form';
+
+import type { PieceEditorOutput, PieceEditorValues } from '@/lib/pieces/piece-editor-schema';
+
+export type PieceEditorControl = Control<PieceEditorValues, unknown, PieceEditorOutput>;
