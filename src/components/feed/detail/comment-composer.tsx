@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode, Ref } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
+
+import { useInputStyles } from '@/components/ui/field';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { MIN_TOUCH_SIZE, spacing, useColors } from '@/components/ui/theme';
+import { useDiscardGuard } from '@/components/ui/use-discard-guard';
+import { getApiErrorMessage } from '@/lib/api/api-error';
+import { commentFormSchema } from '@/lib/feed/comment-form';
+
+interface CommentComposerProps {
+  onSend: (body: string) => Promise<void>;
+  inputRef: Ref<TextInput>;
+}
+
+/** The text is cleared only after `onSend` succeeds. */
+export function CommentComposer({ onSend, inputRef }: CommentComposerProps): ReactNode {
+  const colors = useColors();
+  const inputStyles = useInputStyles();
+  const { control, formState, getValues, handleSubmit, setError, setValue } = useForm({
+    resolver: zodResolver(commentFormSchema),
+    defaultValues: { body: '' },
+    mode: 'onChange',
+  });
+  const {
+    field: { value: text, onChange: changeText },
+    fieldState: { error },
+  } = useController({ control, name: 'body' });
+  const hasText = text.trim() !== '';
+  useDiscardGuard(hasText);
+
+  const submitComment = handleSubmit(async ({ body }) => {
+    try {
+      await onSend(body);
+      // Keeps whatever was typed while the request was in flight.
+      setValue('body', getValues('body').replace(body, '').trimStart());
+    } catch (sendError) {
+      setError('body', { message: `Not sent. ${getApiErrorMessage(sendError)}` });
+    }
+  });
+
+  return (
+    <>
+      {error && (
+        <Text role="alert" aria-live="polite" variant="caption" color="error">
+          {error.message}
+        </Text>
+      )}
+      <View style={styles.row}>
+        <View style={[inputStyles.outline, inputStyles.row, styles.field]}>
+          <TextInput
+            ref={inputRef}
+            aria-label="Add a comment"
+            placeholder="Add a comment"
+            placeholderTextColor={colors.textSecondary}
+            cursorColor={colors.primary}
+            multiline
+            value={text}
+            onChangeText={changeText}
+            style={[inputStyles.text, styles.input]}
+          />
+        </View>
+        {formState.isSubmitting ? (
+          <ActivityIndicator aria-label="Sending" color={colors.primary} style={styles.spinner} />
+        ) : (
+          <IconButton
+            variant="primary"
+            icon="arrow-up"
+            label="Send comment"
+            disabled={!hasText}
+            onPress={() => void submitComment()}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  field: { flex: 1 },
+  input: { maxHeight: 128 },
+  spinner: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+});

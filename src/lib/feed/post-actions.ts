@@ -1,0 +1,31 @@
+import type { Comment } from '@/lib/api/api-types';
+
+import { updatePagedItems } from './paged-queries';
+import { removeCachedPost, updateCachedPosts } from './post-cache';
+import { COMMENTS_KEY } from './query-keys';
+import type { FeedSession } from './refresh-posts';
+
+export async function deletePost({ api, queryClient }: FeedSession, postId: string): Promise<void> {
+  await api.deletePost(postId);
+  removeCachedPost(queryClient, postId);
+}
+
+/** Blocks `authorId`, and removes that account's posts and comments in place. */
+export async function blockAuthor(
+  { api, queryClient }: FeedSession,
+  authorId: string,
+): Promise<void> {
+  await api.blockAccount(authorId);
+  updateCachedPosts(queryClient, (post) => (post.author.id === authorId ? null : post));
+  updatePagedItems<Comment>(queryClient, COMMENTS_KEY, (comment) =>
+    comment.author.id === authorId ? null : comment,
+  );
+}
+
+export async function unblockAuthor(
+  { api, queryClient }: FeedSession,
+  authorId: string,
+): Promise<void> {
+  await api.unblockAccount(authorId);
+  await queryClient.invalidateQueries();
+}
