@@ -4,7 +4,7 @@ import type {
   NetworkMonitor,
   TokenStore,
 } from '@/lib/services/community-services';
-import { FakeFeedServer } from '@dev/fakes/community/fake-feed-server';
+import { createSampleFeedServer } from '@dev/fakes/community/sample-feed-server';
 import { createFetchUpload } from '@dev/fakes/fetch-upload';
 
 import { getPreviewApiUrl, isFakeApiSelected } from './api-selection';
@@ -31,7 +31,7 @@ const uploadFile = createFetchUpload(async (fileUri) => (await fetch(fileUri)).b
 
 export function createPreviewCommunityServices(): CommunityServices {
   if (isFakeApiSelected()) {
-    const { createFeedApi, network } = new FakeFeedServer({ onCodeSent: console.info });
+    const { createFeedApi, network } = createSampleFeedServer();
     return { createFeedApi, tokenStore, networkMonitor: network };
   }
   return {
