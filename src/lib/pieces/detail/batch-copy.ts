@@ -2,6 +2,7 @@ import { and, eq, ne } from 'drizzle-orm';
 
 import type { Executor } from '@/lib/database/database';
 import { pieces, type Piece } from '@/lib/database/schema';
+import { formatCount } from '@/lib/text/format-text';
 
 /**
  * What a copy does when a target has a different value: 'abort' writes nothing to any target,
@@ -9,10 +10,14 @@ import { pieces, type Piece } from '@/lib/database/schema';
  */
 export type ConflictPolicy = 'abort' | 'overwrite' | 'skip';
 
+export interface BatchConflict {
+  status: 'conflict';
+  pieceCount: number;
+  fieldLabels: string[];
+}
+
 /** `changes` has one entry for each piece that was written, with what an undo needs. */
-export type BatchCopyResult<Change> =
-  | { status: 'conflict'; pieceCount: number; fieldLabels: string[] }
-  | { status: 'copied'; changes: Change[] };
+export type BatchCopyResult<Change> = BatchConflict | { status: 'copied'; changes: Change[] };
 
 /** Returns the other pieces in the batch of `pieceId`, except the abandoned ones. */
 export function readBatchTargets(executor: Executor, pieceId: string): Promise<Piece[]> {
@@ -26,4 +31,10 @@ export function readBatchTargets(executor: Executor, pieceId: string): Promise<P
     .where(
       and(eq(pieces.batchId, batchId), ne(pieces.id, pieceId), ne(pieces.status, 'abandoned')),
     );
+}
+
+export function describeConflict({ pieceCount, fieldLabels }: BatchConflict): string {
+  const subject = formatCount(pieceCount, 'other piece has', 'other pieces have');
+  const fieldList = fieldLabels.join(', ').replace(/, (?=[^,]*$)/, ' and ');
+  return `${subject} something different for ${fieldList}.`;
 }

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, max } from 'drizzle-orm';
+import { eq, getTableColumns, max, type SQL } from 'drizzle-orm';
 
 import type { Database, Executor } from '@/lib/database/database';
 import { decorationLayers, layerIndex } from '@/lib/database/schema';
@@ -9,14 +9,25 @@ import { reindexPieces } from '@/lib/piece-index/reindex-pieces';
 
 import type { LayerFields, NamedLayer } from './layer-fields';
 
-/** Returns the layers of a piece, starting with the one that touches the clay. */
-export function readLayers(executor: Executor, pieceId: string): Promise<NamedLayer[]> {
+function selectLayers(executor: Executor, condition: SQL): Promise<NamedLayer[]> {
   return executor
     .select({ ...getTableColumns(decorationLayers), materialName: layerIndex.materialName })
     .from(decorationLayers)
     .leftJoin(layerIndex, eq(layerIndex.layerId, decorationLayers.id))
-    .where(eq(decorationLayers.pieceId, pieceId))
+    .where(condition)
     .orderBy(decorationLayers.order, decorationLayers.id);
+}
+
+/** Returns the layers of a piece, starting with the one that touches the clay. */
+export function readLayers(executor: Executor, pieceId: string): Promise<NamedLayer[]> {
+  return selectLayers(executor, eq(decorationLayers.pieceId, pieceId));
+}
+
+export async function getLayer(database: Database, layerId: string): Promise<NamedLayer | null> {
+  const [layer] = await database.runQuery((executor) =>
+    selectLayers(executor, eq(decorationLayers.id, layerId)),
+  );
+  return layer ?? null;
 }
 
 /** Inserts `layer` over the piece's other layers. It does not reindex. */

@@ -23,6 +23,16 @@ export function readReflections(executor: Executor, pieceId: string): Promise<Re
     .orderBy(desc(reflections.date), desc(reflections.createdAt), reflections.id);
 }
 
+export async function getReflection(
+  database: Database,
+  reflectionId: string,
+): Promise<Reflection | null> {
+  const [reflection] = await database.runQuery((executor) =>
+    executor.select().from(reflections).where(eq(reflections.id, reflectionId)),
+  );
+  return reflection ?? null;
+}
+
 export function saveReflection(
   { database, generateId }: Pick<Notebook, 'database' | 'generateId'>,
   { id = generateId(), pieceId, ...fields }: ReflectionInput,

@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen, ScreenScrollView } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { useDiscardGuard } from '@/components/ui/use-discard-guard';
+import { navigateBack } from '@/lib/navigation/navigate-back';
+import type { NamedLayer } from '@/lib/pieces/layers/layer-fields';
+import { getLayerFormValues, layerFormSchema } from '@/lib/pieces/layers/layer-form';
+import { useSaveLayer } from '@/lib/pieces/layers/use-layers';
+
+import { LayerFormFields } from './layer-form-fields';
+import { useConfirmLayerDeletion } from './use-confirm-layer-deletion';
+
+interface LayerEditorProps {
+  pieceId: string;
+  /** Undefined for a new layer. */
+  layer?: NamedLayer;
+}
+
+export function LayerEditor({ pieceId, layer }: LayerEditorProps): ReactNode {
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(layerFormSchema),
+    defaultValues: getLayerFormValues(layer),
+    mode: 'onTouched',
+  });
+  const disableGuard = useDiscardGuard(formState.isDirty);
+  const saveMutation = useSaveLayer(pieceId, layer?.id, closeEditor);
+  const confirmDeletion = useConfirmLayerDeletion(closeEditor);
+  const submitForm = handleSubmit((fields) => {
+    // An untouched form would add an empty layer, or make an unchanged one newer in a merge.
+    if (formState.isDirty) saveMutation.mutate(fields);
+    else closeEditor();
+  });
+
+  function closeEditor(): void {
+    disableGuard();
+    navigateBack();
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={layer ? 'Edit Layer' : 'New Layer'}
+          actions={
+            layer && (
+              <IconButton
+                icon="trash-outline"
+                label="Delete layer"
+                onPress={() => confirmDeletion(layer)}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        <Button
+          label="Save"
+          disabled={saveMutation.isPending || saveMutation.isSuccess}
+          onPress={() => void submitForm()}
+        />
+      }
+    >
+      <ScreenScrollView>
+        <LayerFormFields control={control} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

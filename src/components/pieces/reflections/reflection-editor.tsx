@@ -1,0 +1,104 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+
+import { Button } from '@/components/ui/button';
+import { confirmDestructiveAction } from '@/components/ui/choice-dialog';
+import { DateField } from '@/components/ui/date-field';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen, ScreenScrollView } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { useDiscardGuard } from '@/components/ui/use-discard-guard';
+import type { Reflection } from '@/lib/database/schema';
+import { formatShortDate } from '@/lib/dates/calendar-date';
+import { navigateBack } from '@/lib/navigation/navigate-back';
+import {
+  getReflectionFormValues,
+  reflectionFormSchema,
+} from '@/lib/pieces/reflections/reflection-form';
+import { useDeleteReflection, useSaveReflection } from '@/lib/pieces/reflections/use-reflections';
+
+interface ReflectionEditorProps {
+  pieceId: string;
+  /** Undefined for a new reflection. */
+  reflection?: Reflection;
+}
+
+export function ReflectionEditor({ pieceId, reflection }: ReflectionEditorProps): ReactNode {
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(reflectionFormSchema),
+    defaultValues: getReflectionFormValues(reflection),
+  });
+  const disableGuard = useDiscardGuard(formState.isDirty);
+  const saveMutation = useSaveReflection(closeEditor);
+  const deleteMutation = useDeleteReflection(closeEditor);
+  const submitForm = handleSubmit((fields) => {
+    if (formState.isDirty) saveMutation.mutate({ ...fields, id: reflection?.id, pieceId });
+    else closeEditor();
+  });
+
+  function closeEditor(): void {
+    disableGuard();
+    navigateBack();
+  }
+
+  function confirmDeletion(savedReflection: Reflection): void {
+    confirmDestructiveAction({
+      title: 'Delete this reflection?',
+      message: `What you wrote on ${formatShortDate(savedReflection.date)} will be removed. This can’t be undone.`,
+      confirmLabel: 'Delete',
+      onConfirm: () => deleteMutation.mutate(savedReflection),
+    });
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={reflection ? 'Edit Reflection' : 'New Reflection'}
+          actions={
+            reflection && (
+              <IconButton
+                icon="trash-outline"
+                label="Delete reflection"
+                onPress={() => confirmDeletion(reflection)}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        <Button
+          label="Save"
+          disabled={saveMutation.isPending || saveMutation.isSuccess}
+          onPress={() => void submitForm()}
+        />
+      }
+    >
+      <ScreenScrollView>
+        <FormTextField
+          control={control}
+          name="worked"
+          label="What worked"
+          placeholder="What would you do again?"
+          multiline
+        />
+        <FormTextField
+          control={control}
+          name="improve"
+          label="What to improve"
+          placeholder="What would you change next time?"
+          multiline
+        />
+        <Controller
+          control={control}
+          name="date"
+          render={({ field }) => (
+            <DateField label="Date" value={field.value} onChange={field.onChange} />
+          )}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
