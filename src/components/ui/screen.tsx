@@ -1,10 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import { createContext, use, useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
   type KeyboardAwareScrollViewProps,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -64,7 +65,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
 export function ScreenScrollView({
   contentContainerStyle,
   ...props
-}: KeyboardAwareScrollViewProps): ReactNode {
+}: KeyboardAwareScrollViewProps & { ref?: Ref<KeyboardAwareScrollViewRef> }): ReactNode {
   const styles = useStyles();
   const footerHeight = use(FooterHeightContext);
   return (
