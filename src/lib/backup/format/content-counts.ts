@@ -33,3 +33,7 @@ export function countContents(records: NotebookRecords): ContentCounts {
     reflection: records.reflections.length,
   };
 }
+
+export function sumCounts(counts: ContentCounts): number {
+  return CONTENT_KINDS.reduce((sum, kind) => sum + counts[kind], 0);
+}

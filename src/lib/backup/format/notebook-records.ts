@@ -61,3 +61,7 @@ export function buildRecords(
 ): NotebookRecords {
   return Object.fromEntries(ENTITY_NAMES.map((name) => [name, getRows(name)])) as NotebookRecords;
 }
+
+export function countRecords(records: NotebookRecords): number {
+  return ENTITY_NAMES.reduce((sum, name) => sum + records[name].length, 0);
+}

@@ -19,6 +19,7 @@ const lastExportSchema = z.object({
   missingFileCount: z.int(),
 });
 export type LastExport = z.infer<typeof lastExportSchema>;
+export type ExportDestination = LastExport['destination'];
 
 export const backupStatusSchema = z.object({
   lastExport: lastExportSchema.optional(),

@@ -7,6 +7,8 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 
 import { getToday } from '@/lib/dates/calendar-date';
 import { useNotebook } from '@/lib/notebook/notebook-context';
@@ -44,12 +46,18 @@ export function useUpdateBackupStatus(): UseMutationResult<void, Error, BackupSt
   });
 }
 
-/** Not a notebook query: it scans every table, and no write can make a change 30 days old. */
+/**
+ * Evaluated for the day on which the screen gained focus. It is not a notebook query, because it scans
+ * every table, and a reminder that appeared after a write would shift the list under a finger.
+ */
 export function useIsReminderDue(): boolean {
+  const [focusDate, setFocusDate] = useState(getToday);
+  useFocusEffect(useCallback(() => setFocusDate(getToday()), []));
+
   const { database } = useNotebook();
   const { data: status } = useBackupStatus();
   const { data: isDue = false } = useQuery({
-    queryKey: ['backup', 'reminder', status, getToday()],
+    queryKey: ['backup', 'reminder', status, focusDate],
     queryFn: status ? () => isReminderDue(database, status) : skipToken,
   });
   return isDue;

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import type { MissingMedia } from '@/lib/backup/missing-media';
+import { formatMediaFileCount } from '@/lib/backup/text/format-contents';
+
+import { NameList } from './name-list';
+
+/** Names the records whose files are not in a backup. It renders nothing if there are none. */
+export function MissingMediaNotice({ fileCount, ownerNames }: MissingMedia): ReactNode {
+  if (fileCount === 0) return null;
+  return (
+    <>
+      <Banner
+        tone="warning"
+        message={`${formatMediaFileCount(fileCount)} had already been lost when this backup was made. Everything else is in it.`}
+      />
+      <NameList title="Missing a photo or video" items={ownerNames.map((name) => ({ name }))} />
+    </>
+  );
+}

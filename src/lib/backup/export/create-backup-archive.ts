@@ -1,0 +1,128 @@
+import { getMediaPath, MEDIA_DIRECTORY } from '@/lib/media/media-paths';
+import type { FileEntry, StoragePath } from '@/lib/services/file-store';
+
+import { beginStep, TEMPORARY_DIRECTORY, type BackupTask } from '../backup-task';
+import { findSizeMismatch, pollFileSize, readFileSizes, sumSizes } from '../file-sizes';
+import {
+  CSV_FILE_NAME,
+  DATA_FILE_NAME,
+  getArchiveName,
+  validateDataFileSize,
+  validateEntryCount,
+} from '../format/archive-layout';
+import { buildBackupData, listArchivedMediaFiles } from '../format/backup-data';
+import type { BackupData } from '../format/backup-schema';
+import { countContents, type ContentCounts } from '../format/content-counts';
+import { requireFreeSpace, runGuardedWrite } from '../guarded-write';
+import { describeMissingMedia, type MissingMedia } from '../missing-media';
+import { readRecords } from '../read-records';
+import { buildPiecesCsv } from './pieces-csv';
+
+export const EXPORT_DIRECTORY = `${TEMPORARY_DIRECTORY}/export`;
+
+export interface BackupArchive {
+  path: StoragePath;
+  name: string;
+  sizeBytes: number;
+  exportedAt: string;
+  contents: ContentCounts;
+  missingMedia: MissingMedia;
+}
+
+interface TextFile extends FileEntry {
+  path: StoragePath;
+  text: string;
+}
+
+/** Writes a verified archive of the notebook in `EXPORT_DIRECTORY`, in place of the previous one. */
+export async function createBackupArchive(task: BackupTask): Promise<BackupArchive> {
+  const { fileStore } = task;
+  beginStep(task, 'read');
+  await fileStore.deleteDirectory(EXPORT_DIRECTORY);
+
+  const data = await readBackupData(task);
+  const dataFile = buildTextFile(DATA_FILE_NAME, JSON.stringify(data));
+  const csvFile = buildTextFile(CSV_FILE_NAME, buildPiecesCsv(data));
+  const mediaFiles = listArchivedMediaFiles(data);
+  const files = [dataFile, csvFile, ...mediaFiles];
+  validateDataFileSize(dataFile.sizeBytes);
+  validateEntryCount(files.length);
+
+  // The text files are on disk twice: as sources and as entries.
+  const requiredBytes = sumSizes(files) + sumSizes([dataFile, csvFile]);
+  await requireFreeSpace(fileStore, requiredBytes);
+
+  const { exportedAt, missingMediaIds } = data.manifest;
+  const name = getArchiveName(exportedAt);
+  const path: StoragePath = `${EXPORT_DIRECTORY}/${name}`;
+  const sizeBytes = await runGuardedWrite(
+    task,
+    { sizeBytes: requiredBytes, failureCode: 'export_failed' },
+    async () => {
+      await packArchive(task, path, [dataFile, csvFile], mediaFiles);
+      return verifyArchive(task, path, files);
+    },
+  );
+
+  const missingMedia = describeMissingMedia(data, missingMediaIds);
+  return { path, name, sizeBytes, exportedAt, contents: countContents(data), missingMedia };
+}
+
+async function readBackupData({ database, fileStore }: BackupTask): Promise<BackupData> {
+  const records = await database.runTransaction(readRecords);
+  const sizes = await readFileSizes(fileStore, MEDIA_DIRECTORY);
+  const missingMediaIds = records.media
+    .filter((row) => sizes.get(row.fileName) !== row.sizeBytes)
+    .map((row) => row.id);
+  return buildBackupData(records, missingMediaIds);
+}
+
+function buildTextFile(name: string, text: string): TextFile {
+  const sizeBytes = new TextEncoder().encode(text).length;
+  return { name, path: `${EXPORT_DIRECTORY}/${name}`, text, sizeBytes };
+}
+
+async function packArchive(
+  task: BackupTask,
+  archivePath: StoragePath,
+  textFiles: TextFile[],
+  mediaFiles: FileEntry[],
+): Promise<void> {
+  const { fileStore, archiver, signal, onProgress } = task;
+  for (const file of textFiles) await fileStore.writeText(file.path, file.text);
+
+  beginStep(task, 'pack');
+  const totalBytes = sumSizes([...textFiles, ...mediaFiles]);
+  const sourcePaths = [
+    ...textFiles.map((file) => file.path),
+    ...mediaFiles.map((file) => getMediaPath(file.name)),
+  ];
+  await pollFileSize(
+    fileStore,
+    archivePath,
+    (sizeBytes) => onProgress('pack', Math.min(sizeBytes / totalBytes, 1)),
+    () => archiver.createArchive(sourcePaths, archivePath, signal),
+  );
+}
+
+/** Returns the archive's size. iOS reports success even if it skipped or truncated an entry. */
+async function verifyArchive(
+  task: BackupTask,
+  archivePath: StoragePath,
+  expectedFiles: FileEntry[],
+): Promise<number> {
+  beginStep(task, 'verify');
+  const entries = await task.archiver.listEntries(archivePath);
+  const entrySizes = new Map(entries.map((entry) => [entry.path, entry.sizeBytes]));
+  const mismatch = findSizeMismatch(expectedFiles, entrySizes);
+  if (mismatch) throw new Error(`archive entry ${mismatch}`);
+  if (entries.length !== expectedFiles.length) {
+    throw new Error(`archive has ${entries.length} entries, expected ${expectedFiles.length}`);
+  }
+
+  const sizeBytes = (await task.fileStore.getFileSize(archivePath)) ?? 0;
+  if (sizeBytes < sumSizes(entries)) {
+    throw new Error(`archive has ${sizeBytes} bytes, expected at least ${sumSizes(entries)}`);
+  }
+  return sizeBytes;
+}

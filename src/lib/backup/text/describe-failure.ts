@@ -1,0 +1,82 @@
+import { BackupError, NoSpaceError, type BackupErrorCode } from '../backup-error';
+import { MAX_DATA_FILE_BYTES, MAX_ENTRY_COUNT } from '../format/archive-layout';
+import { formatFileSize } from './format-contents';
+import { formatCount } from '@/lib/text/format-text';
+
+export type BackupDirection = 'export' | 'import';
+
+export const DIRECTION_TITLES: Record<BackupDirection, string> = {
+  export: 'Export',
+  import: 'Import',
+};
+
+export interface FailureText {
+  title: string;
+  message: string;
+}
+
+const FAILURE_TEXTS: Record<BackupErrorCode, FailureText> = {
+  canceled: {
+    title: 'Canceled',
+    message: 'You can start again whenever you like.',
+  },
+  no_space: {
+    title: 'Not enough space',
+    message: 'Free up some space on this phone, then try again.',
+  },
+  too_large: {
+    title: 'This backup is too large',
+    message: `A backup can hold up to ${formatFileSize(MAX_DATA_FILE_BYTES)} of notes and ${formatCount(MAX_ENTRY_COUNT, 'file')}.`,
+  },
+  unreadable_file: {
+    title: 'This file couldn’t be opened',
+    message: 'If it’s in a cloud drive, download it to this phone first, then choose it again.',
+  },
+  not_a_backup: {
+    title: 'This isn’t a Wareboard backup',
+    message: 'Look for a .zip file whose name starts with “wareboard-backup”.',
+  },
+  multiple_backups: {
+    title: 'This file holds several backups',
+    message: 'Unzip it, then zip only the backup you want and choose that.',
+  },
+  encrypted: {
+    title: 'This file has a password',
+    message: 'Unzip it with its password, then zip it again without one.',
+  },
+  unsupported_version: {
+    title: 'This backup is from a newer version',
+    message: 'Update Wareboard, then import it again.',
+  },
+  damaged: {
+    title: 'This backup is incomplete or damaged',
+    message: 'It may not have finished copying. Download it again, or choose an earlier backup.',
+  },
+  import_failed: {
+    title: 'The import didn’t finish',
+    message: 'Your backup file is untouched. Choose it again to have another try.',
+  },
+  export_failed: {
+    title: 'The export didn’t finish',
+    message: 'No backup was made. Check your phone’s free space, then try again.',
+  },
+  save_failed: {
+    title: 'The backup wasn’t saved',
+    message: 'That folder may be full or read-only. Try again and choose another one.',
+  },
+};
+
+/** Returns the cause of `error` and the remedy, in the user's words. */
+export function describeFailure(error: unknown, direction: BackupDirection): FailureText {
+  if (error instanceof NoSpaceError) {
+    const required = formatFileSize(error.requiredBytes);
+    const shortfall = formatFileSize(error.requiredBytes - error.freeBytes);
+    return {
+      ...FAILURE_TEXTS.no_space,
+      message: `This ${direction} needs ${required} of free space. Free up ${shortfall} on this phone, then try again.`,
+    };
+  }
+  return error instanceof BackupError
+    ? FAILURE_TEXTS[error.code]
+    : FAILURE_TEXTS[`${direction}_failed`];
+}
