@@ -8,7 +8,7 @@ import { confirmDestructiveAction } from './choice-dialog';
  * Asks before Back, the back gesture or Android's back button discards unsaved input.
  * Returns a function that disables the guard: call it after a save, before navigating.
  */
-export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
+export function useDiscardGuard(hasUnsavedInput: boolean, onDiscard?: () => void): () => void {
   const navigation = useNavigation();
   const isDisabledRef = useRef(false);
 
@@ -20,7 +20,10 @@ export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
       message: 'What you entered here hasn’t been saved.',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
-      onConfirm: leaveScreen,
+      onConfirm: () => {
+        onDiscard?.();
+        leaveScreen();
+      },
     });
   });
 
