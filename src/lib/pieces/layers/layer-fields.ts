@@ -21,12 +21,19 @@ export function pickLayerFields(layer: DecorationLayer): LayerFields {
 }
 
 /** Returns the material's name, or the layer's type if it names no material. */
-export function getLayerTitle({ materialName, type }: NamedLayer): string {
+export function getLayerTitle({
+  materialName,
+  type,
+}: Pick<NamedLayer, 'materialName' | 'type'>): string {
   return materialName ?? (type && type !== 'other' ? MATERIAL_TYPE_LABELS[type] : 'Unnamed layer');
 }
 
 /** Returns "Dipped · 2 coats · Rim and lid", or '' if the layer has none of these. */
-export function describeLayer({ method, coats, location }: LayerFields): string {
+export function describeLayer({
+  method,
+  coats,
+  location,
+}: Pick<LayerFields, 'method' | 'coats' | 'location'>): string {
   return joinDetails([
     method && APPLICATION_METHOD_LABELS[method],
     coats !== null && formatCount(coats, 'coat'),

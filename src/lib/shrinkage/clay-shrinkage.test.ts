@@ -1,0 +1,42 @@
+import { createTestDatabase } from '@tests/support/test-database';
+import { createTestMaterial } from '@tests/support/test-library';
+import { createMeasuredPiece } from '@tests/support/test-piece-detail';
+
+import { getClayShrinkage } from './clay-shrinkage';
+
+describe('getClayShrinkage', () => {
+  it.each([
+    [[50, 91, 88], 0.12],
+    [[90, 88, 86, 50], 0.13],
+  ])('returns the median for finished heights %j', async (finishedHeightsMm, expectedFraction) => {
+    const database = await createTestDatabase();
+    for (const heightMm of finishedHeightsMm) await createMeasuredPiece(database, heightMm);
+
+    expect(await getClayShrinkage(database, 'Stoneware')).toEqual({
+      fraction: expect.closeTo(expectedFraction, 6),
+      pieceCount: finishedHeightsMm.length,
+    });
+  });
+
+  it('counts a picked clay and its typed name as one clay', async () => {
+    const database = await createTestDatabase();
+    const clay = await createTestMaterial(database, { product: 'Stoneware', type: 'clay' });
+    await createMeasuredPiece(database, 88, { clayBodyId: clay.id, clayBodyText: null });
+    await createMeasuredPiece(database, 88, { clayBodyText: 'STONEWARE' });
+
+    expect(await getClayShrinkage(database, 'stoneware ')).toMatchObject({ pieceCount: 2 });
+  });
+
+  it.each([
+    ['another clay', 88, { clayBodyText: 'Porcelain' }],
+    ['an unfinished piece', 88, { stage: 'glazed' }],
+    ['an abandoned piece', 88, { status: 'abandoned' }],
+    ['a piece with no finished size', null, {}],
+    ['a piece that grew', 120, {}],
+  ])('ignores %s', async (_description, finishedHeightMm, fields) => {
+    const database = await createTestDatabase();
+    await createMeasuredPiece(database, finishedHeightMm, fields);
+
+    expect(await getClayShrinkage(database, 'Stoneware')).toBeNull();
+  });
+});
