@@ -14,7 +14,8 @@ import { listOwnerMedia } from './list-media';
 import { getMediaPath } from './media-paths';
 
 let notebook, target;
-const selectRows = (table) => notebook.database.runQuery((executor) => executor.select().from(table));
+const selectRows = (table) =>
+  notebook.database.runQuery((executor) => executor.select().from(table));
 const addPhoto = async (photoTarget = target) =>
   addMedia(notebook, photoTarget, await createPhotoSource(notebook.fileStore));
 const addVideo = async (durationS) =>

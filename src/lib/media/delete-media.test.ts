@@ -37,7 +37,9 @@ describe('deleteOwnerMedia', () => {
   it('keeps the media of other owners', async () => {
     await createTestMedia(notebook, 'other');
 
-    await notebook.database.runTransaction((transaction) => deleteOwnerMedia(transaction, ['other']));
+    await notebook.database.runTransaction((transaction) =>
+      deleteOwnerMedia(transaction, ['other']),
+    );
     await deletePendingFiles(notebook);
 
     expect(await listMediaFileNames(notebook.fileStore)).toEqual([photo.fileName]);

@@ -14,7 +14,11 @@ describe('listOwnerMedia', () => {
   });
 
   it('sorts by stage, then oldest first', async () => {
-    expect(await listOwnerMedia(notebook.database, 'piece')).toEqual([formedVideo, formedPhoto, glazed]);
+    expect(await listOwnerMedia(notebook.database, 'piece')).toEqual([
+      formedVideo,
+      formedPhoto,
+      glazed,
+    ]);
   });
 
   it('filters by stage', async () => {

@@ -5,7 +5,11 @@ import { createTestMedia, listMediaFileNames } from '@tests/support/test-media';
 
 import { deleteOwnerMedia } from './delete-media';
 import { getMediaPath } from './media-paths';
-import { deletePendingFiles, scheduleFileDeletions, writeMediaFiles } from './pending-file-deletions';
+import {
+  deletePendingFiles,
+  scheduleFileDeletions,
+  writeMediaFiles,
+} from './pending-file-deletions';
 
 let notebook;
 const writeFile = (fileName) => notebook.fileStore.writeText(getMediaPath(fileName), 'photo');
@@ -77,7 +81,9 @@ describe('deletePendingFiles', () => {
 
   it('deletes the file of a deletion that crashed after its commit', async () => {
     await createTestMedia(notebook, 'piece');
-    await notebook.database.runTransaction((transaction) => deleteOwnerMedia(transaction, ['piece']));
+    await notebook.database.runTransaction((transaction) =>
+      deleteOwnerMedia(transaction, ['piece']),
+    );
 
     await deletePendingFiles(restartNotebook());
 

@@ -27,5 +27,6 @@ export async function recoverMediaBatch(mediaPicker: MediaPicker): Promise<Media
   const target = await readStoredValue(PICK_TARGET_STORAGE_KEY, mediaTargetSchema);
   if (!target) return null;
   await writeStoredValue(PICK_TARGET_STORAGE_KEY, null);
-  return { target, sources: await mediaPicker.getPendingMedia() };
+  const sources = await mediaPicker.getPendingMedia();
+  return sources.length > 0 ? { target, sources } : null;
 }

@@ -25,7 +25,10 @@ describe('getThumbnailUri', () => {
 
     await getThumbnailUri(notebook, video);
 
-    expect(notebook.extractVideoFrame).toHaveBeenCalledWith(expect.stringContaining(video.fileName), 512);
+    expect(notebook.extractVideoFrame).toHaveBeenCalledWith(
+      expect.stringContaining(video.fileName),
+      512,
+    );
   });
 
   it('reuses an existing thumbnail', async () => {

@@ -19,8 +19,14 @@ function renderCamera(props = {}) {
 
 describe('NativeCameraView', () => {
   it.each([
-    [{ mode: 'photo', flashMode: 'on' }, { mode: 'picture', flash: 'on', enableTorch: false }],
-    [{ mode: 'video', flashMode: 'on' }, { mode: 'video', flash: 'off', enableTorch: true }],
+    [
+      { mode: 'photo', flashMode: 'on' },
+      { mode: 'picture', flash: 'on', enableTorch: false },
+    ],
+    [
+      { mode: 'video', flashMode: 'on' },
+      { mode: 'video', flash: 'off', enableTorch: true },
+    ],
     [{ mode: 'video', isMuted: true }, { mute: true }],
   ])('maps the props %j', (props, expected) => {
     expect(renderCamera(props).libraryProps).toMatchObject(expected);

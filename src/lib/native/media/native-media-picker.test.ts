@@ -14,8 +14,14 @@ const uri = 'file:///cache/picked';
 describe('pickMedia', () => {
   it.each([
     [{ type: 'image', duration: null }, { kind: 'photo' }],
-    [{ type: 'video', duration: 61_500 }, { kind: 'video', durationS: 61.5 }],
-    [{ type: 'video', duration: 0 }, { kind: 'video', durationS: null }],
+    [
+      { type: 'video', duration: 61_500 },
+      { kind: 'video', durationS: 61.5 },
+    ],
+    [
+      { type: 'video', duration: 0 },
+      { kind: 'video', durationS: null },
+    ],
   ])('converts %j to %j', async (asset, expected) => {
     launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [{ ...asset, uri }] });
 
@@ -30,7 +36,10 @@ describe('pickMedia', () => {
 
   it.each([
     [OPTIONS, { mediaTypes: ['images', 'videos'], allowsMultipleSelection: true }],
-    [{ allowsVideos: false, selectionLimit: 1 }, { mediaTypes: ['images'], allowsMultipleSelection: false }],
+    [
+      { allowsVideos: false, selectionLimit: 1 },
+      { mediaTypes: ['images'], allowsMultipleSelection: false },
+    ],
   ])('maps the options %j', async (options, expected) => {
     launchImageLibraryAsync.mockResolvedValue(CANCELED_RESULT);
 

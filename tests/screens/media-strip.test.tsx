@@ -1,0 +1,111 @@
+import { screen, waitFor } from 'expo-router/testing-library';
+
+import { deleteOwnerMedia } from '@/lib/media/delete-media';
+import { listOwnerMedia } from '@/lib/media/list-media';
+import { getMediaPath } from '@/lib/media/media-paths';
+import { pressButton } from '@tests/support/interactions';
+import { createTestApp, renderApp, restartApp } from '@tests/support/render-app';
+import {
+  createPhotoSource,
+  createTestMedia,
+  createVideoSource,
+  listMediaFileNames,
+} from '@tests/support/test-media';
+import { createTestPiece } from '@tests/support/test-records';
+
+let app, piece;
+const renderPiece = () => renderApp(app, `/pieces/${piece.id}`);
+
+beforeEach(async () => {
+  app = await createTestApp();
+  piece = await createTestPiece(app.database);
+});
+
+describe('Media strip', () => {
+  it('adds several picked items in the order of selection', async () => {
+    app.mediaPicker.pickMedia.mockResolvedValue([
+      await createPhotoSource(app.fileStore),
+      await createVideoSource(app.fileStore),
+    ]);
+    await renderPiece();
+
+    await pressButton('Photos');
+
+    expect(await screen.findByRole('button', { name: 'Video 2 of 2' })).toBeOnTheScreen();
+  });
+
+  it('explains why a long video was refused', async () => {
+    app.mediaPicker.pickMedia.mockResolvedValue([await createVideoSource(app.fileStore, 95)]);
+    await renderPiece();
+
+    await pressButton('Photos');
+
+    expect(await screen.findByText(/up to 60 seconds, and that one is 1:35/)).toBeOnTheScreen();
+  });
+
+  it('shows a photo from the camera', async () => {
+    await renderPiece();
+
+    await pressButton('Camera');
+    await pressButton('Take photo');
+    await pressButton('Done');
+
+    expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
+  });
+
+  it('offers Settings if the camera is denied', async () => {
+    app.devicePermissions.deniedNames.add('camera');
+    const openSettings = jest.spyOn(app.devicePermissions, 'openSettings');
+    await renderPiece();
+
+    await pressButton('Camera');
+    await pressButton('Open settings');
+
+    expect(openSettings).toHaveBeenCalled();
+  });
+
+  it('adds a library photo while the camera is denied', async () => {
+    app.devicePermissions.deniedNames.add('camera');
+    await renderPiece();
+    await pressButton('Camera');
+
+    await pressButton('Photos');
+
+    expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
+  });
+
+  it('replaces the placeholder of a restored file after the next write', async () => {
+    const { fileName } = await createTestMedia({ database: app.database }, piece.id);
+    await renderPiece();
+    await screen.findAllByTestId('missing-media');
+
+    await app.fileStore.writeText(getMediaPath(fileName), 'photo');
+    await pressButton('Photos');
+
+    await waitFor(() => expect(screen.queryAllByTestId('missing-media')).toHaveLength(0));
+  });
+});
+
+describe('Media at startup', () => {
+  it('adds the result of a pick that Android interrupted', async () => {
+    app.mediaPicker.pickMedia.mockReturnValue(new Promise(() => {}));
+    await renderPiece();
+    await pressButton('Photos');
+    app.mediaPicker.getPendingMedia.mockResolvedValue([await createPhotoSource(app.fileStore)]);
+
+    await restartApp(app);
+
+    await screen.findByText('Added 1 item from your photos');
+    expect(await listOwnerMedia(app.database, piece.id, 'formed')).toHaveLength(1);
+  });
+
+  it('completes an interrupted deletion', async () => {
+    await createTestMedia(app, piece.id);
+    await app.database.runTransaction((transaction) => deleteOwnerMedia(transaction, [piece.id]));
+
+    await renderApp(app);
+
+    await screen.findByRole('heading', { name: 'Notebook' });
+    expect(await listMediaFileNames(app.fileStore)).toEqual([]);
+  });
+});
