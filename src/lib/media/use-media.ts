@@ -1,7 +1,8 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Media } from '@/lib/database/schema';
 import type { Stage } from '@/lib/domain/stages';
+import { NOTEBOOK_QUERY_KEY } from '@/lib/notebook/notebook-query-key';
 import { useNotebookMutation, type NotebookMutation } from '@/lib/notebook/use-notebook-mutation';
 import { useNotebookQuery } from '@/lib/notebook/use-notebook-query';
 import { useServices } from '@/lib/services/services-context';
@@ -22,9 +23,14 @@ export function useOwnerMedia(ownerId: string, stage?: Stage): UseQueryResult<Me
 /** Returns undefined while loading, and null if the media file is missing or unreadable. */
 export function useThumbnailUri(file: MediaFile): string | null | undefined {
   const services = useServices();
-  const query = useNotebookQuery(['thumbnail', file.fileName], () =>
-    getThumbnailUri(services, file),
-  );
+  const query = useQuery({
+    queryKey: [NOTEBOOK_QUERY_KEY, 'thumbnail', file.fileName],
+    queryFn: ({ signal }) => getThumbnailUri(services, file, signal),
+    // Files are immutable, so a write rechecks only a missing one, which an import can restore.
+    staleTime: ({ state }) => (state.data ? 'static' : 0),
+    // A URI is not kept while unobserved, because a deletion can remove its file.
+    gcTime: 0,
+  });
   return query.isError ? null : query.data;
 }
 
