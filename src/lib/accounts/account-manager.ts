@@ -80,14 +80,13 @@ export class AccountManager {
 
   /** Removes the account, its cache and its queue from the device. It needs no connection. */
   signOut(accountId: string): Promise<void> {
-    return this.mutex.runExclusive(async () => {
+    return this.changeSession(async () => {
       const { session, currentAccount } = this.state;
-      if (currentAccount?.id === accountId) {
-        await this.saveAccountList({ currentAccount: null });
-        session?.api.logOut().catch((error: unknown) => logUnlessApiError('logOut', error));
-      }
       await this.removeAccount(accountId);
       await deleteSessionData(this.services, accountId);
+      if (currentAccount?.id !== accountId) return;
+      await this.saveAccountList({ currentAccount: null });
+      session?.api.logOut().catch((error: unknown) => logUnlessApiError('logOut', error));
     });
   }
 

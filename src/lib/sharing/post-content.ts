@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+import type { ProcessDetails } from '@/lib/api/api-types';
+import type { PieceDetail } from '@/lib/pieces/detail/piece-detail';
+
+import type { PostContent } from './queued-post';
+
+// The server's limits.
+export const MAX_POST_PHOTO_COUNT = 10;
+const MAX_CAPTION_LENGTH = 2000;
+const MAX_DETAIL_LENGTH = 300;
+const MAX_LAYER_COUNT = 50;
+
+export const shareFormSchema = z.object({
+  /** In the order in which the post shows them. */
+  photoIds: z.array(z.string()).min(1, 'Choose at least one photo.').max(MAX_POST_PHOTO_COUNT),
+  caption: z
+    .string()
+    .trim()
+    .max(MAX_CAPTION_LENGTH, `Use ${MAX_CAPTION_LENGTH.toLocaleString('en-US')} characters or fewer.`),
+  includesProcess: z.boolean(),
+});
+export type ShareForm = z.infer<typeof shareFormSchema>;
+
+function truncateDetail(text: string | null): string | null {
+  return text && [...text].slice(0, MAX_DETAIL_LENGTH).join('');
+}
+
+/**
+ * Returns the public account of how a piece was made, or null if nothing is recorded. It copies each
+ * field by name, so notes and any field that the notebook gains later stay private.
+ */
+export function buildProcessDetails({ clayName, stages, layers }: PieceDetail): ProcessDetails | null {
+  const { cone, atmosphere } = stages.glazed;
+  const publicLayers = layers
+    .map(({ materialName, type, method, coats, location }) => ({
+      material: truncateDetail(materialName),
+      type,
+      method,
+      coats,
+      location: truncateDetail(location),
+    }))
+    .filter((layer) => Object.values(layer).some((value) => value !== null))
+    .slice(0, MAX_LAYER_COUNT);
+  if (!clayName && !cone && !atmosphere && publicLayers.length === 0) return null;
+  return { clayBody: truncateDetail(clayName), cone, atmosphere, layers: publicLayers };
+}
+
+/** Returns all the text that sharing makes public. The preview and the request both use it. */
+export function buildPostContent(detail: PieceDetail, form: Omit<ShareForm, 'photoIds'>): PostContent {
+  return {
+    pieceTitle: truncateDetail(detail.piece.title ?? detail.piece.form) ?? '',
+    stage: detail.piece.stage,
+    caption: form.caption.trim(),
+    process: form.includesProcess ? buildProcessDetails(detail) : null,
+  };
+}
