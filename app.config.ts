@@ -5,11 +5,10 @@ import type { ExpoConfig } from 'expo/config';
 
 import { readBuildSettings } from './config/build-settings';
 import { withAndroidBackupRules } from './config/with-android-backup-rules';
+import { withIosBackupExclusion } from './config/with-ios-backup-exclusion';
 
 /** Extends app.json with the values that come from the build's environment. */
 export default function buildAppConfig({ config }: { config: ExpoConfig }): ExpoConfig {
-  return withAndroidBackupRules({
-    ...config,
-    extra: { ...config.extra, ...readBuildSettings(process.env) },
-  });
+  const extra = { ...config.extra, ...readBuildSettings(process.env) };
+  return withIosBackupExclusion(withAndroidBackupRules({ ...config, extra }));
 }

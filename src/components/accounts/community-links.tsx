@@ -3,21 +3,13 @@ import type { ReactNode } from 'react';
 
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { useSession } from '@/lib/accounts/session-context';
+import { openAuthorPosts } from '@/lib/feed/feed-navigation';
 
 export function CommunityLinks(): ReactNode {
   const { account } = useSession();
   return (
     <ListGroup title="Community">
-      <ListRow
-        icon="images-outline"
-        title="Your posts"
-        onPress={() =>
-          router.push({
-            pathname: '/posts/browse',
-            params: { authorId: account.id, title: 'Your posts' },
-          })
-        }
-      />
+      <ListRow icon="images-outline" title="Your posts" onPress={() => openAuthorPosts(account)} />
       <ListRow
         icon="ban-outline"
         title="Blocked accounts"

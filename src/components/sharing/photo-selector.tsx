@@ -20,7 +20,12 @@ interface PhotoSelectorProps {
   onChange: (selectedIds: string[]) => void;
 }
 
-export function PhotoSelector({ photos, selectedIds, error, onChange }: PhotoSelectorProps): ReactNode {
+export function PhotoSelector({
+  photos,
+  selectedIds,
+  error,
+  onChange,
+}: PhotoSelectorProps): ReactNode {
   const styles = useStyles();
 
   function togglePhoto(photoId: string): void {
@@ -30,7 +35,11 @@ export function PhotoSelector({ photos, selectedIds, error, onChange }: PhotoSel
   }
 
   return (
-    <Field label="Photos" error={error} hint={`Choose up to ${MAX_POST_PHOTO_COUNT}, in the order you want them shown.`}>
+    <Field
+      label="Photos"
+      error={error}
+      hint={`Choose up to ${MAX_POST_PHOTO_COUNT}, in the order you want them shown.`}
+    >
       <View style={styles.strip}>
         <FlashList
           horizontal
@@ -62,11 +71,22 @@ interface SelectablePhotoProps {
   onPress: () => void;
 }
 
-function SelectablePhoto({ photo, label, selectionIndex, onPress }: SelectablePhotoProps): ReactNode {
+function SelectablePhoto({
+  photo,
+  label,
+  selectionIndex,
+  onPress,
+}: SelectablePhotoProps): ReactNode {
   const styles = useStyles();
   const isSelected = selectionIndex !== -1;
   return (
-    <Touchable role="checkbox" aria-label={label} aria-checked={isSelected} onPress={onPress} style={styles.tile}>
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.tile}
+    >
       <MediaThumbnail media={photo} size={TILE_SIZE} />
       {isSelected && <View style={styles.outline} />}
       <View style={[styles.badge, isSelected && styles.selectedBadge]}>
@@ -84,7 +104,13 @@ const useStyles = createStylesHook((colors) => ({
   strip: { height: TILE_SIZE, marginHorizontal: -spacing.lg },
   stripContent: { paddingHorizontal: spacing.md },
   tile: { marginHorizontal: spacing.xs },
-  outline: { position: 'absolute', inset: 0, borderWidth: 3, borderColor: colors.primary, borderRadius: radii.input },
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 3,
+    borderColor: colors.primary,
+    borderRadius: radii.input,
+  },
   badge: {
     position: 'absolute',
     top: spacing.sm,

@@ -18,13 +18,23 @@ import { useSharePiece } from '@/lib/sharing/use-sharing';
 import { PhotoSelector } from './photo-selector';
 import { SharePreview } from './share-preview';
 
-export function ShareEditor({ header, piece }: { header: ReactNode; piece: ShareablePiece }): ReactNode {
+export function ShareEditor({
+  header,
+  piece,
+}: {
+  header: ReactNode;
+  piece: ShareablePiece;
+}): ReactNode {
   const isOnline = useIsOnline();
   const sharePiece = useSharePiece(piece);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(shareFormSchema),
     mode: 'onChange',
-    defaultValues: { photoIds: piece.photos.slice(0, 1).map(({ id }) => id), caption: '', includesProcess: true },
+    defaultValues: {
+      photoIds: piece.photos.slice(0, 1).map(({ id }) => id),
+      caption: '',
+      includesProcess: true,
+    },
   });
   const disableDiscardGuard = useDiscardGuard(formState.isDirty);
 
@@ -49,23 +59,43 @@ export function ShareEditor({ header, piece }: { header: ReactNode; piece: Share
     >
       <ScreenScrollView>
         {!isOnline && (
-          <Banner tone="neutral" icon="cloud-offline-outline" message="You’re offline. Post now, and it will be sent when you reconnect." />
+          <Banner
+            tone="neutral"
+            icon="cloud-offline-outline"
+            message="You’re offline. Post now, and it will be sent when you reconnect."
+          />
         )}
         <Controller
           control={control}
           name="photoIds"
           render={({ field, fieldState }) => (
-            <PhotoSelector photos={piece.photos} selectedIds={field.value} error={fieldState.error?.message} onChange={field.onChange} />
+            <PhotoSelector
+              photos={piece.photos}
+              selectedIds={field.value}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
           )}
         />
-        <FormTextField control={control} name="caption" label="Caption" placeholder="What did you try, and how did it turn out?" multiline />
+        <FormTextField
+          control={control}
+          name="caption"
+          label="Caption"
+          placeholder="What did you try, and how did it turn out?"
+          multiline
+        />
         {buildProcessDetails(piece) && (
           <ListGroup>
             <Controller
               control={control}
               name="includesProcess"
               render={({ field }) => (
-                <SwitchRow title="Show how it was made" subtitle="Clay, firing and layers" value={field.value} onChange={field.onChange} />
+                <SwitchRow
+                  title="Show how it was made"
+                  subtitle="Clay, firing and layers"
+                  value={field.value}
+                  onChange={field.onChange}
+                />
               )}
             />
           </ListGroup>

@@ -20,7 +20,10 @@ interface SharePreviewProps {
 export function SharePreview({ piece, control }: SharePreviewProps): ReactNode {
   const { fileStore } = useServices();
   const { account } = useSession();
-  const [photoIds, caption, includesProcess] = useWatch({ control, name: ['photoIds', 'caption', 'includesProcess'] });
+  const [photoIds, caption, includesProcess] = useWatch({
+    control,
+    name: ['photoIds', 'caption', 'includesProcess'],
+  });
   const photos = selectPhotos(piece, photoIds).map((photo) => ({
     source: { uri: fileStore.resolveUri(getMediaPath(photo.fileName)) },
     width: photo.widthPx,
@@ -30,7 +33,11 @@ export function SharePreview({ piece, control }: SharePreviewProps): ReactNode {
   return (
     <View testID="share-preview" style={styles.section}>
       <SectionHeader title="What other potters will see" />
-      <PostPreview author={account} photos={photos} {...buildPostContent(piece, { caption, includesProcess })} />
+      <PostPreview
+        author={account}
+        photos={photos}
+        {...buildPostContent(piece, { caption, includesProcess })}
+      />
       <Banner
         tone="neutral"
         icon="lock-closed-outline"

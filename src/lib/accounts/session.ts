@@ -26,7 +26,7 @@ export interface Session {
   queryClient: QueryClient;
   postQueue: PostQueue;
   /** Shows `error` as a toast, unless the session is closed. */
-  showError: (error: unknown) => void;
+  showError: (error: Error) => void;
   /** Stops all background work. The stored cache and queue remain. */
   close: () => Promise<void>;
 }

@@ -2,8 +2,7 @@ import { z } from 'zod';
 
 import type { ProcessDetails } from '@/lib/api/api-types';
 import type { PieceDetail } from '@/lib/pieces/detail/piece-detail';
-
-import type { PostContent } from './queued-post';
+import type { PostContent } from '@/lib/post-queue/queued-post';
 
 // The server's limits.
 export const MAX_POST_PHOTO_COUNT = 10;
@@ -17,7 +16,10 @@ export const shareFormSchema = z.object({
   caption: z
     .string()
     .trim()
-    .max(MAX_CAPTION_LENGTH, `Use ${MAX_CAPTION_LENGTH.toLocaleString('en-US')} characters or fewer.`),
+    .max(
+      MAX_CAPTION_LENGTH,
+      `Use ${MAX_CAPTION_LENGTH.toLocaleString('en-US')} characters or fewer.`,
+    ),
   includesProcess: z.boolean(),
 });
 export type ShareForm = z.infer<typeof shareFormSchema>;
@@ -30,7 +32,11 @@ function truncateDetail(text: string | null): string | null {
  * Returns the public account of how a piece was made, or null if nothing is recorded. It copies each
  * field by name, so notes and any field that the notebook gains later stay private.
  */
-export function buildProcessDetails({ clayName, stages, layers }: PieceDetail): ProcessDetails | null {
+export function buildProcessDetails({
+  clayName,
+  stages,
+  layers,
+}: PieceDetail): ProcessDetails | null {
   const { cone, atmosphere } = stages.glazed;
   const publicLayers = layers
     .map(({ materialName, type, method, coats, location }) => ({
@@ -47,7 +53,10 @@ export function buildProcessDetails({ clayName, stages, layers }: PieceDetail): 
 }
 
 /** Returns all the text that sharing makes public. The preview and the request both use it. */
-export function buildPostContent(detail: PieceDetail, form: Omit<ShareForm, 'photoIds'>): PostContent {
+export function buildPostContent(
+  detail: PieceDetail,
+  form: Omit<ShareForm, 'photoIds'>,
+): PostContent {
   return {
     pieceTitle: truncateDetail(detail.piece.title ?? detail.piece.form) ?? '',
     stage: detail.piece.stage,

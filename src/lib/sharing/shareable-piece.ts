@@ -10,7 +10,10 @@ export interface ShareablePiece extends PieceDetail {
   photos: Media[];
 }
 
-export async function getShareablePiece(database: Database, pieceId: string): Promise<ShareablePiece | null> {
+export async function getShareablePiece(
+  database: Database,
+  pieceId: string,
+): Promise<ShareablePiece | null> {
   const detail = await getPieceDetail(database, pieceId);
   if (!detail) return null;
   const photos = await database.runQuery((executor) =>

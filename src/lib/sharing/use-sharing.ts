@@ -10,7 +10,9 @@ import { buildPostContent, type ShareForm } from './post-content';
 import { getShareablePiece, selectPhotos, type ShareablePiece } from './shareable-piece';
 
 export function useShareablePiece(pieceId: string): UseQueryResult<ShareablePiece | null> {
-  return useNotebookQuery(['shareable-piece', pieceId], (database) => getShareablePiece(database, pieceId));
+  return useNotebookQuery(['shareable-piece', pieceId], (database) =>
+    getShareablePiece(database, pieceId),
+  );
 }
 
 /** Queues a post about `piece`. It succeeds without a connection. */
