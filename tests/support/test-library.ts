@@ -1,8 +1,9 @@
-// Each function saves one record with defaults for the omitted `fields`, and returns it.
+// Each create function saves one record with defaults for the omitted `fields`, and returns it.
 import { randomUUID } from 'node:crypto';
 
 import { getInspiration, saveInspiration } from '@/lib/inspirations/inspirations';
 import { getMaterial, saveMaterial } from '@/lib/materials/materials';
+import { getRecipe, saveRecipe } from '@/lib/recipes/recipes';
 
 export const BLANK_MATERIAL = {
   brand: null,
@@ -12,6 +13,7 @@ export const BLANK_MATERIAL = {
   maxCone: null,
   notes: null,
 };
+export const BLANK_RECIPE = { name: null, minCone: null, maxCone: null, lines: [], notes: null };
 export const BLANK_INSPIRATION = { text: null, tags: [], savedPostId: null };
 
 export async function createTestMaterial(database, fields = {}) {
@@ -24,4 +26,18 @@ export async function createTestInspiration(database, fields = {}) {
   const id = randomUUID();
   await saveInspiration(database, id, { ...BLANK_INSPIRATION, text: 'Facet the walls', ...fields });
   return getInspiration(database, id);
+}
+
+export async function createTestRecipe(database, fields = {}) {
+  const id = randomUUID();
+  await saveRecipe(database, id, { ...BLANK_RECIPE, name: 'Leach Clear', ...fields });
+  return getRecipe(database, id);
+}
+
+export function buildBaseLine(ingredient, amount, unit = 'pct') {
+  return { ingredient, amount, unit, isAdditive: false };
+}
+
+export function buildAdditive(ingredient, amount, unit = 'pct') {
+  return { ingredient, amount, unit, isAdditive: true };
 }

@@ -14,6 +14,8 @@ import { describeChoice } from '@/lib/library/describe-choice';
 import type { MaterialRole } from '@/lib/library/library-sql';
 import { useChoices } from '@/lib/library/use-choices';
 
+import { LibraryThumbnail } from './library-thumbnail';
+
 const TITLES: Record<MaterialRole, string> = { clay: 'Your clays', layer: 'Materials and recipes' };
 
 interface ChoiceListProps {
@@ -51,6 +53,7 @@ function ChoiceList({ materialRole, pickedId, onPick }: ChoiceListProps): ReactN
               key={choice.id}
               role="radio"
               aria-checked={choice.id === pickedId}
+              leading={<LibraryThumbnail {...choice} size={48} />}
               title={choice.name}
               subtitle={describeChoice(choice)}
               trailing={choice.id === pickedId ? <Icon name="checkmark" color="primary" /> : null}

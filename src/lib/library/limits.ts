@@ -1,9 +1,9 @@
 /** For a brand, a product, a recipe's name and an ingredient. */
 export const MAX_NAME_LENGTH = 120;
-/** For a material's notes and an inspiration's text. */
+/** For the notes of a material or a recipe, and the text of an inspiration. */
 export const MAX_LIBRARY_NOTES_LENGTH = 10_000;
 
-/** For pasted text, and for a saved recipe in its shared form, so that it can always be pasted. */
+/** For pasted text. The other limits keep a shared recipe below it. */
 export const MAX_RECIPE_TEXT_LENGTH = 20_000;
 export const MAX_RECIPE_LINE_COUNT = 60;
 export const MIN_RECIPE_AMOUNT = 0.0001;

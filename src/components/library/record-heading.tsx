@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, ChipGroup } from '@/components/ui/chip';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/components/ui/theme';
+import { formatConeRange, type ConeRange } from '@/lib/domain/cone-range';
+import type { MaterialType } from '@/lib/domain/material-types';
+import type { LibraryReference } from '@/lib/library/choices';
+import { useChoice } from '@/lib/library/use-choices';
+
+import { LibraryThumbnail } from './library-thumbnail';
+
+interface RecordHeadingProps {
+  reference: LibraryReference;
+  name: string;
+  subtitle: string;
+  type?: MaterialType | null;
+  coneRange: ConeRange;
+}
+
+/** The picture, name and cone range at the top of a material or a recipe. */
+export function RecordHeading({
+  reference,
+  name,
+  subtitle,
+  type = null,
+  coneRange,
+}: RecordHeadingProps): ReactNode {
+  const photoFileName = useChoice(reference.id)?.photoFileName ?? null;
+  const coneText = formatConeRange(coneRange);
+  return (
+    <View style={styles.row}>
+      <LibraryThumbnail kind={reference.kind} type={type} photoFileName={photoFileName} size={96} />
+      <View style={styles.text}>
+        <Text role="heading" variant="title">
+          {name}
+        </Text>
+        {subtitle !== '' && (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+        {coneText !== null && (
+          <ChipGroup>
+            <Chip icon="flame-outline" label={coneText} />
+          </ChipGroup>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,167 @@
+import { useState, type ReactNode } from 'react';
+import { useController, useFormState, useWatch } from 'react-hook-form';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { useInputStyles } from '@/components/ui/field';
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { SuggestionChips } from '@/components/ui/suggestion-chips';
+import { Text } from '@/components/ui/text';
+import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing, useColors } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/touchable';
+import { findCompletions } from '@/lib/library/name-lists';
+import { RECIPE_UNIT_SYMBOLS } from '@/lib/recipes/recipe-fields';
+import type { LineListName, RecipeForm } from '@/lib/recipes/recipe-form';
+import { useRecentIngredients } from '@/lib/recipes/use-recipes';
+
+interface LineRowProps {
+  form: RecipeForm;
+  listName: LineListName;
+  index: number;
+  onRemove: () => void;
+}
+
+/** One ingredient with its amount. Earlier ingredients are suggested while its name has the focus. */
+export function LineRow({ form, listName, index, onRemove }: LineRowProps): ReactNode {
+  const styles = useStyles();
+  const { control } = form;
+  const path = `${listName}.${index}` as const;
+  const [baseUnit, ingredient = '', lineUnit] = useWatch({
+    control,
+    name: ['baseUnit', `${path}.ingredient`, `${path}.unit`],
+  });
+  const errors = useFormState({ control, name: path }).errors[listName]?.[index];
+  const errorMessage = errors?.ingredient?.message ?? errors?.amount?.message;
+  const [isNameFocused, setIsNameFocused] = useState(false);
+  const ingredients = useRecentIngredients();
+
+  const isAdditive = listName === 'additiveLines';
+  const label = `${isAdditive ? 'Additive' : 'Ingredient'} ${index + 1}`;
+  const unit = isAdditive ? lineUnit : baseUnit;
+  const canSwitchUnit = isAdditive && (baseUnit === 'g' || unit === 'g');
+
+  function selectIngredient(suggestion: string): void {
+    form.setValue(`${path}.ingredient`, suggestion, { shouldDirty: true });
+    form.setFocus(`${path}.amount`);
+  }
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <LineInput
+          form={form}
+          name={`${path}.ingredient`}
+          aria-label={label}
+          placeholder={isAdditive ? 'Additive' : 'Ingredient'}
+          autoCapitalize="words"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus(`${path}.amount`)}
+          onFocus={() => setIsNameFocused(true)}
+          onBlur={() => setIsNameFocused(false)}
+        />
+        <View style={[styles.amountBox, !!errors?.amount && styles.invalidAmountBox]}>
+          <LineInput
+            form={form}
+            name={`${path}.amount`}
+            aria-label={`${label} amount`}
+            placeholder="0"
+            inputMode="decimal"
+            style={styles.amount}
+          />
+          {canSwitchUnit ? (
+            <Touchable
+              aria-label={`${label} unit: ${unit === 'g' ? 'grams' : 'percent'}`}
+              onPress={() =>
+                form.setValue(`${path}.unit`, unit === 'g' ? 'pct' : 'g', { shouldDirty: true })
+              }
+              style={styles.unitButton}
+            >
+              <Text variant="label" color="primary">
+                {RECIPE_UNIT_SYMBOLS[unit]}
+              </Text>
+              <Icon name="swap-vertical" size={14} color="primary" />
+            </Touchable>
+          ) : (
+            <Text variant="caption" color="textSecondary" style={styles.unit}>
+              {RECIPE_UNIT_SYMBOLS[unit]}
+            </Text>
+          )}
+        </View>
+        <IconButton
+          icon="close"
+          size={20}
+          color="textSecondary"
+          label={`Remove ${label.toLowerCase()}`}
+          onPress={onRemove}
+        />
+      </View>
+      <View style={styles.details}>
+        {!!errorMessage && (
+          <Text role="alert" variant="caption" color="error" style={styles.error}>
+            {errorMessage}
+          </Text>
+        )}
+        {isNameFocused && (
+          <SuggestionChips
+            suggestions={findCompletions(ingredients, ingredient)}
+            value={ingredient}
+            onSelect={selectIngredient}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+interface LineInputProps extends TextInputProps {
+  form: RecipeForm;
+  name: `${LineListName}.${number}.${'ingredient' | 'amount'}`;
+}
+
+function LineInput({ form, name, style, ...props }: LineInputProps): ReactNode {
+  const colors = useColors();
+  const inputStyles = useInputStyles();
+  const { ref, value, onChange } = useController({ control: form.control, name }).field;
+  return (
+    <TextInput
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      autoCorrect={false}
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.primary}
+      style={[inputStyles.text, style]}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  amountBox: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: spacing.sm,
+    borderRadius: radii.input,
+    backgroundColor: colors.surfaceVariant,
+  },
+  invalidAmountBox: { boxShadow: `0 0 0 2px ${colors.error}` },
+  amount: { flex: undefined, width: 64, textAlign: 'right' },
+  unit: { minWidth: 28, paddingLeft: spacing.xs, paddingRight: spacing.sm },
+  unitButton: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  details: { paddingHorizontal: spacing.lg },
+  error: { paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,66 @@
+import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/sqlite-core';
+
+import type { Database, Executor } from '@/lib/database/database';
+import {
+  decorationLayers,
+  layerIndex,
+  libraryIndex,
+  materials,
+  pieceIndex,
+  pieces,
+} from '@/lib/database/schema';
+
+import type { LibraryReference } from './choices';
+import { isIndexRowOf, suitsRole, type MaterialRole } from './library-sql';
+import { isLayerLinkedTo } from './linked-pieces';
+
+/** For each role, the normalized names that refer to a record when they are typed. */
+export type NameKeys = Record<MaterialRole, string[]>;
+
+export async function readNameKeys(executor: Executor, id: string): Promise<NameKeys> {
+  async function readRoleKeys(role: MaterialRole): Promise<string[]> {
+    const rows = await executor
+      .select({ nameKey: libraryIndex.nameKey, brandedNameKey: libraryIndex.brandedNameKey })
+      .from(libraryIndex)
+      .leftJoin(materials, isIndexRowOf('material'))
+      .where(and(eq(libraryIndex.recordId, id), suitsRole(role)));
+    return rows.flatMap((row) => [row.nameKey, row.brandedNameKey]).filter((key) => key !== null);
+  }
+  return { clay: await readRoleKeys('clay'), layer: await readRoleKeys('layer') };
+}
+
+/** A subquery for the distinct ids of the pieces that use `reference`, picked or typed. */
+export function selectUsingPieceIds(reference: LibraryReference, nameKeys: NameKeys): SQL {
+  const builder = new QueryBuilder();
+  const pickedLayers = builder
+    .select({ id: decorationLayers.pieceId })
+    .from(decorationLayers)
+    .where(isLayerLinkedTo(reference));
+  const typedLayers = builder
+    .select({ id: layerIndex.pieceId })
+    .from(layerIndex)
+    .innerJoin(decorationLayers, eq(decorationLayers.id, layerIndex.layerId))
+    .where(
+      and(
+        inArray(layerIndex.materialKey, nameKeys.layer),
+        isNull(sql`coalesce(${decorationLayers.materialId}, ${decorationLayers.recipeId})`),
+      ),
+    );
+  const pickedClays = builder
+    .select({ id: pieces.id })
+    .from(pieces)
+    .where(eq(pieces.clayBodyId, reference.id));
+  const typedClays = builder
+    .select({ id: pieceIndex.pieceId })
+    .from(pieceIndex)
+    .where(inArray(pieceIndex.clayKey, nameKeys.clay))
+    .intersect(builder.select({ id: pieces.id }).from(pieces).where(isNull(pieces.clayBodyId)));
+  return sql`${typedClays.union(pickedClays).union(typedLayers).union(pickedLayers)}`;
+}
+
+export function countUsingPieces(database: Database, reference: LibraryReference): Promise<number> {
+  return database.runQuery(async (executor) =>
+    executor.$count(selectUsingPieceIds(reference, await readNameKeys(executor, reference.id))),
+  );
+}

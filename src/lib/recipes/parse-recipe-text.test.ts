@@ -1,0 +1,348 @@
+import { BLANK_RECIPE, buildAdditive, buildBaseLine } from '@tests/support/test-library';
+
+import { analyzeRecipeText, parseRecipeText } from './parse-recipe-text';
+
+const BASE_TEXT = 'Feldspar 50\nSilica 30\nWhiting 20';
+const BASE_LINES = [
+  buildBaseLine('Feldspar', 50),
+  buildBaseLine('Silica', 30),
+  buildBaseLine('Whiting', 20),
+];
+
+describe('parseRecipeText', () => {
+  it('reads a table with a header, a batch column and a total', () => {
+    const text =
+      'Leach Clear\nCone 9-10\n\nMaterial\tAmount\tBatch\nPotash Feldspar\t40.00\t2000\nSilica (325 mesh)\t30.00\t1500\n' +
+      'Whiting\t20.00\t1000\nKaolin\t10.00\t500\nTotal:\t100.00\t5000\n\nAlso add:\nRed Iron Oxide\t1.00\t50\n';
+
+    expect(parseRecipeText(text)).toEqual({
+      name: 'Leach Clear',
+      minCone: '9',
+      maxCone: '10',
+      lines: [
+        buildBaseLine('Potash Feldspar', 40),
+        buildBaseLine('Silica (325 mesh)', 30),
+        buildBaseLine('Whiting', 20),
+        buildBaseLine('Kaolin', 10),
+        buildAdditive('Red Iron Oxide', 1),
+      ],
+      notes: null,
+    });
+  });
+
+  it('reads a list with the amounts first', () => {
+    const text =
+      'Five Twenties ^6\n20 Custer Feldspar\n20 Ferro Frit 3134\n20 Wollastonite\n20 EPK\n20 Silica\n100 Total\nAdditives\n0.5 Cobalt Carbonate\n';
+    const names = ['Custer Feldspar', 'Ferro Frit 3134', 'Wollastonite', 'EPK', 'Silica'];
+
+    expect(parseRecipeText(text)).toEqual({
+      name: 'Five Twenties',
+      minCone: '6',
+      maxCone: '6',
+      lines: [
+        ...names.map((name) => buildBaseLine(name, 20)),
+        buildAdditive('Cobalt Carbonate', 0.5),
+      ],
+      notes: null,
+    });
+  });
+
+  it('reads a list from a notes app', () => {
+    const text =
+      'Floating Blue\nΔ5/6\n- Nepheline Syenite: 47,3 %\n- Gerstley Borate: 27 %\n- Silica: 20,3 %\n- EPK: 5,4 %\n+ Rutile 4%\nApply thickly.\n';
+
+    expect(parseRecipeText(text)).toEqual({
+      name: 'Floating Blue',
+      minCone: '5',
+      maxCone: '6',
+      lines: [
+        buildBaseLine('Nepheline Syenite', 47.3),
+        buildBaseLine('Gerstley Borate', 27),
+        buildBaseLine('Silica', 20.3),
+        buildBaseLine('EPK', 5.4),
+        buildAdditive('Rutile', 4),
+      ],
+      notes: 'Apply thickly.',
+    });
+  });
+
+  it('returns a blank recipe for blank text', () => {
+    expect(parseRecipeText(' \n')).toEqual(BLANK_RECIPE);
+  });
+
+  it('accepts 20,000 characters', () => {
+    expect(parseRecipeText('x'.repeat(20_000)).notes).toHaveLength(20_000);
+  });
+
+  it('refuses 20,001 characters', () => {
+    expect(() => parseRecipeText('x'.repeat(20_001))).toThrow(
+      expect.objectContaining({
+        userMessage: 'That’s more than 20,000 characters. Copy just one recipe and try again.',
+      }),
+    );
+  });
+});
+
+describe('cones', () => {
+  it.each([
+    ['cone6', '6', '6'],
+    ['CONE 06', '06', '06'],
+    ['Cone o4', '04', '04'],
+    ['Cone ten', '10', '10'],
+    ['C6', '6', '6'],
+    ['c/10', '10', '10'],
+    ['△ 6', '6', '6'],
+    ['^5-^6', '5', '6'],
+    ['Cones 9 – 11', '9', '11'],
+    ['cone 5 to cone 6', '5', '6'],
+    ['Cone 04-06', '06', '04'],
+    ['Cone 8, 9, 10', '8', '10'],
+    ['Cone 5 1/2', '5½', '5½'],
+    ['Cone 5.5-6', '5½', '6'],
+    ['Fire to cone 6', '6', '6'],
+    ['Up to cone 6', null, '6'],
+    ['Cone 6+', '6', null],
+  ])('reads %s', (text, minCone, maxCone) => {
+    expect(parseRecipeText(`Clear\n${text}\n${BASE_TEXT}`)).toEqual({
+      name: 'Clear',
+      minCone,
+      maxCone,
+      lines: BASE_LINES,
+      notes: null,
+    });
+  });
+
+  it.each(['Cone 10 reduction', '^10R', 'Cone 10 (1285 °C)', 'Cone 10, 2345F'])(
+    'keeps the rest of %s in the notes',
+    (text) => {
+      expect(parseRecipeText(`Clear\n${text}\n${BASE_TEXT}`)).toMatchObject({
+        minCone: '10',
+        maxCone: '10',
+        notes: text,
+      });
+    },
+  );
+
+  it.each(['Bisque to cone 04', 'Cone 66', 'Seger cone 7', 'Runs at cone 7'])(
+    'takes no cone from %s',
+    (text) => {
+      expect(parseRecipeText(`Clear\n${BASE_TEXT}\n${text}`)).toMatchObject({
+        maxCone: null,
+        lines: BASE_LINES,
+        notes: text,
+      });
+    },
+  );
+});
+
+describe('names', () => {
+  it.each([
+    'Tenmoku 2',
+    'Leach 4321',
+    'G2926B',
+    '5 x 20',
+    'Test 12',
+    'V.C. 71',
+    'Iron Red',
+    '1234 Celadon',
+    'Shino #3',
+    '天目',
+  ])('reads %s as the name', (name) => {
+    expect(parseRecipeText(`${name}\n${BASE_TEXT}`)).toMatchObject({
+      name,
+      lines: BASE_LINES,
+      notes: null,
+    });
+  });
+
+  it('reads a name that has a material and a number when it is set apart', () => {
+    expect(parseRecipeText(`Copper Red 2\n\n${BASE_TEXT}`)).toMatchObject({
+      name: 'Copper Red 2',
+      lines: BASE_LINES,
+    });
+  });
+
+  it('keeps a cone that starts the name', () => {
+    expect(parseRecipeText(`Cone 6 Clear\n${BASE_TEXT}`)).toMatchObject({
+      name: 'Cone 6 Clear',
+      minCone: '6',
+    });
+  });
+
+  it('reads an unfamiliar first line as an ingredient if the total needs it', () => {
+    expect(parseRecipeText('Mahavir 70\nSilica 30')).toMatchObject({
+      name: null,
+      lines: [buildBaseLine('Mahavir', 70), buildBaseLine('Silica', 30)],
+    });
+  });
+
+  it.each([
+    'G-200 HP',
+    'OM 4',
+    'Tile 6',
+    '6 Tile Kaolin',
+    'Kentucky OM 4 Ball Clay',
+    'Mason 6600',
+    '325 mesh Silica',
+    'Silica, 200 mesh',
+    'Neph Sy A270',
+    'Fusion Frit F-19',
+    'Hawthorn Fire Clay',
+    'Ball Clay No. 1',
+    'Grog 35 mesh',
+    'Kreide',
+    '長石',
+  ])('reads the ingredient %s', (ingredient) => {
+    expect(parseRecipeText(`Clear\n${ingredient} 15\n${BASE_TEXT}`).lines).toEqual([
+      buildBaseLine(ingredient, 15),
+      ...BASE_LINES,
+    ]);
+  });
+
+  it('moves a remark after the amount to the ingredient', () => {
+    expect(parseRecipeText('Silica 30 (325 mesh)').lines).toEqual([
+      buildBaseLine('Silica (325 mesh)', 30),
+    ]);
+  });
+});
+
+describe('units', () => {
+  it.each([
+    ['Feldspar 1500g\nSilica 500 grams', 1500, 500],
+    ['Feldspar 1,500 g\nSilica 500 g', 1500, 500],
+    ['Feldspar 1\u202f500 g\nSilica 500 g', 1500, 500],
+    ['Feldspar 1,5 kg\nSilica 500 g', 1500, 500],
+    ['Feldspar 1,500\nSilica 500', 1500, 500],
+    ['Feldspar 1,125 g\nSilica 12,5 g', 1.125, 12.5],
+    ['Material\tGrams\nFeldspar\t75\nSilica\t25', 75, 25],
+    ['Material\tWeight (kg)\nFeldspar\t3\nSilica\t1', 3000, 1000],
+    ['Feldspar 10 lbs\nSilica 8 oz', 4535.92, 226.8],
+    ['3 parts Feldspar\n1 1/2 parts Silica', 3, 1.5],
+  ])('reads %j in grams', (text, feldsparG, silicaG) => {
+    expect(parseRecipeText(text).lines).toEqual([
+      buildBaseLine('Feldspar', feldsparG, 'g'),
+      buildBaseLine('Silica', silicaG, 'g'),
+    ]);
+  });
+
+  it('reads a percentage among grams as an additive', () => {
+    expect(parseRecipeText('Feldspar 750 g\nRutile 4%').lines).toEqual([
+      buildBaseLine('Feldspar', 750, 'g'),
+      buildAdditive('Rutile', 4),
+    ]);
+  });
+
+  it('keeps a percent additive relative to a base in parts', () => {
+    expect(parseRecipeText('Feldspar 4\nSilica 3\n+ Iron 2%').lines).toEqual([
+      buildBaseLine('Feldspar', 4, 'g'),
+      buildBaseLine('Silica', 3, 'g'),
+      buildAdditive('Iron', 2),
+    ]);
+  });
+});
+
+describe('additives', () => {
+  it.each([
+    'Add: Rutile 4\nTin 2',
+    'Add: Rutile 4%, Tin 2%',
+    'plus 4% Rutile and 2% Tin',
+    '+Rutile 4\n+ 2% Tin',
+    'Rutile +4\nTin +2%',
+    'Rutile 4 (additive)\nTin (additive) 2',
+  ])('reads %j', (text) => {
+    expect(parseRecipeText(`${BASE_TEXT}\n${text}`).lines).toEqual([
+      ...BASE_LINES,
+      buildAdditive('Rutile', 4),
+      buildAdditive('Tin', 2),
+    ]);
+  });
+});
+
+describe('unread text', () => {
+  it.each([
+    'Specific gravity 1.45',
+    'SG: 1.45',
+    'Water 80%',
+    '3 coats',
+    'Sieve 80',
+    'Hold at 2190',
+    'Dip for 3 seconds',
+    'Batch size: 5000 g',
+    'Add water to taste',
+    'https://example.com/recipes/1234',
+    '12/03/2024',
+    '\nMarch 2019',
+    'SiO2 3.1\nAl2O3 0.35',
+  ])('keeps %j in the notes', (text) => {
+    expect(parseRecipeText(`Clear\n${BASE_TEXT}\n${text}`)).toMatchObject({
+      lines: BASE_LINES,
+      notes: text.trim(),
+    });
+  });
+
+  it.each([
+    'Ferro Frit 3134',
+    'Minspar 200',
+    'Bentonite',
+    'Rutile 2-4%',
+    'Rutile 2 - 4%',
+    'Rutile 2 to 4%',
+    'Rutile 0',
+    'Rutile -4',
+    'Rutile 1.2.3',
+    'Kaolin 1.250',
+    'Kaolin 1 500',
+    'Kaolin 1O',
+    'Talc 5 Dolomite 8',
+    '2 cups wood ash',
+    'Add 2% bentonite if it settles',
+    'Total 110',
+  ])('reports %j instead of guessing', (text) => {
+    expect(analyzeRecipeText(`Clear\n${BASE_TEXT}\n${text}`)).toMatchObject({
+      recipe: { lines: BASE_LINES, notes: text },
+      doubtfulLines: [text],
+    });
+  });
+
+  it.each([
+    ['color variations', 'For blue:\nCobalt 1\nFor green:\nCopper 3'],
+    ['variations that each add something', '\nBlue\nAdd: Cobalt 1\n\nGreen\nAdd: Copper 3'],
+    ['a second recipe', '\nTenmoku\nFeldspar 60\nSilica 40\nAdditives\nIron 8'],
+  ])('keeps %s out of the ingredients', (_kind, text) => {
+    expect(parseRecipeText(`Clear\n${BASE_TEXT}\n${text}`)).toMatchObject({
+      lines: BASE_LINES,
+      notes: text.trim(),
+    });
+  });
+
+  it('does not interpret text under a Notes heading', () => {
+    expect(parseRecipeText(`${BASE_TEXT}\nNotes:\nRutile 4\nCone 6`)).toEqual({
+      ...BLANK_RECIPE,
+      lines: BASE_LINES,
+      notes: 'Rutile 4\nCone 6',
+    });
+  });
+
+  it('reads ingredients that follow a note', () => {
+    expect(parseRecipeText(`Clear\nNotes: glossy\n${BASE_TEXT}`)).toMatchObject({
+      lines: BASE_LINES,
+      notes: 'Notes: glossy',
+    });
+  });
+
+  it('keeps the details above a table in the notes', () => {
+    expect(
+      parseRecipeText(`Clear\nSurface: Glossy\nLikes 12\nViews 340\nMaterial Amount\n${BASE_TEXT}`),
+    ).toMatchObject({ lines: BASE_LINES, notes: 'Surface: Glossy\nLikes 12\nViews 340' });
+  });
+
+  it('keeps the other columns of a table in the notes', () => {
+    expect(
+      parseRecipeText('Material\tMesh\tAmount\tComment\nSilica\t325\t30\tnew bag'),
+    ).toMatchObject({ lines: [buildBaseLine('Silica', 30)], notes: 'Silica: Mesh 325, new bag' });
+  });
+
+  it('keeps the rows after the sixtieth in the notes', () => {
+    expect(parseRecipeText(`${'Silica 1\n'.repeat(60)}Talc 2`).notes).toBe('Talc 2');
+  });
+});

@@ -1,0 +1,84 @@
+import type { ConeRange } from '@/lib/domain/cone-range';
+import { MAX_NAME_LENGTH } from '@/lib/library/limits';
+
+import { QUOTED_NAME, type ClassifiedLine } from './classify-lines';
+import { findConePhrase, isConeLabel, isFiringDescription } from './cone-text';
+import { isKnownMaterial } from './vocabulary';
+import { resolveValue } from './written-amount';
+
+export interface Title {
+  line: ClassifiedLine;
+  name: string;
+  coneRange: ConeRange | null;
+  /** True if the line has more text than the name and the cone. */
+  hasOtherText: boolean;
+}
+
+const NAME_LABEL = /^[ *"]*(?:(?:recipe|glaze)(?: name)?|name|title)[ *"]*[:\t,;]/i;
+const QUOTED_CELL = /(?<=^|[,;\t])"([^"]*)"(?=$|[,;\t])/g;
+const NOT_A_TITLE = /^(?:https?:|www\.|sep=|(?:notes?|source|by|author|date|description)\b)/i;
+
+/** Finds the recipe's name: a labeled line, or else the first text before the ingredients. */
+export function readTitle(lines: ClassifiedLine[]): Title | null {
+  const line = findTitleLine(lines);
+  if (!line) return null;
+  const quotedName = QUOTED_NAME.exec(line.text)?.[1];
+  if (quotedName) return { line, name: quotedName, coneRange: null, hasOtherText: false };
+
+  const text = line.text
+    .replace(NAME_LABEL, '')
+    .replace(QUOTED_CELL, '$1')
+    .replace(/\s+/g, ' ')
+    .replace(/^(?:#+ |[ *|,;])+|[ *|,;:]+$/g, '');
+  const phrase = findConePhrase(text);
+  const endsWithCone = phrase !== null && isFiringDescription(phrase.textAfter);
+  const name = endsWithCone ? phrase.textBefore.replace(/[ ,;:|([@–—-]+$/, '') : text;
+  if (name === '' || name.length > MAX_NAME_LENGTH) return null;
+  return {
+    line,
+    name,
+    coneRange: phrase,
+    hasOtherText: endsWithCone && !isConeLabel(phrase.textAfter),
+  };
+}
+
+function findTitleLine(lines: ClassifiedLine[]): ClassifiedLine | undefined {
+  const candidates = lines.filter(
+    ({ kind, content }) =>
+      kind === 'row' || (kind === 'text' && content !== '' && !NOT_A_TITLE.test(content)),
+  );
+  const [first] = candidates;
+  const labeledLine = candidates.find(({ text }) => NAME_LABEL.test(text));
+  if (labeledLine || !first) return labeledLine;
+  const isUnderHeading = lines
+    .slice(0, lines.indexOf(first))
+    .some(({ kind }) => kind === 'heading' || kind === 'header');
+  return !isUnderHeading && (first.kind === 'text' || isNumberedTitle(first, lines))
+    ? first
+    : undefined;
+}
+
+/** Tells a title that ends in a number, such as "Tenmoku 2", from a first ingredient. */
+function isNumberedTitle(line: ClassifiedLine, lines: ClassifiedLine[]): boolean {
+  const rows = lines.flatMap((other) => (other.kind === 'row' ? other.row : []));
+  const [first, ...others] = rows;
+  if (!first || first.amount.unit !== null || others.length === 0) return false;
+
+  const values = rows.map(({ amount }) => resolveValue(amount, [amount]) ?? 0);
+  const isRestComplete = reachesOneHundred(values.slice(1));
+  if (reachesOneHundred(values) && !isRestComplete) return false;
+  const index = lines.indexOf(line);
+  const isSetApart = lines[index + 1]?.kind !== 'row' && lines[index + 3]?.kind !== 'blank';
+  if (isSetApart) return true;
+  if (isKnownMaterial(first.ingredient) || line.cells.filter(Boolean).length > 1) return false;
+  return isRestComplete || others.every((row) => isKnownMaterial(row.ingredient));
+}
+
+/** Returns true if the first few `values` total 100. */
+function reachesOneHundred(values: number[]): boolean {
+  let total = 0;
+  return values.some((value) => {
+    total += value;
+    return Math.round(total) === 100;
+  });
+}

@@ -1,0 +1,48 @@
+function joinAlternatives(alternatives: string): string {
+  return `(?:${alternatives.trim().split(/\s+/).join('|')})`;
+}
+
+const MATERIAL_STEMS = joinAlternatives(String.raw`
+  spar\b feldspat syenite neph custer cornwall cornish silica flint quart?z kaolin \bepk\b clay
+  grolleg \bom.?4 redart goldart albany alberta ravenscrag barnard frit whiting chalk limestone
+  wollastonite dolomite talc borate borax gerstley colemanite spodumene petalite lithium strontium
+  barium magnesium zinc \bash\b oxide? carb(?:onate)?\b bentonite veegum \bcmc\b rutile ilmenite
+  \btin\b zirco pax\b titanium cobalt copper \biron\b \brio\b chrome manganese nickel ochre stain\b
+  alumina grog \bsand\b
+`);
+
+const PROSE_WORDS = joinAlternatives(String.raw`
+  the to for if is it at on in or with when until then than about by from per
+  cones? fire(?!\s?clay) fired firing bisque kiln hold soak ramp cool temp temperature degrees?
+  sieved? dip dips apply coats? layers? thickness seconds? secs? minutes? mins hours? hrs?
+  cups? tsp tbsp teaspoons? tablespoons? scoops? ml liters? litres? mg mm
+  water gravity sg density batch makes yield page date rating version test tested cost price
+  shrinks shrinkage absorption expansion loi ratio sio2 al2o3 b2o3 k2o na2o knao cao mgo r2o
+`);
+
+const KNOWN_MATERIAL = new RegExp(MATERIAL_STEMS, 'i');
+const PROSE = new RegExp(String.raw`(?:^|[\s,/])${PROSE_WORDS}(?:$|[\s,./])|[:°!?]|^s\.g\b`, 'i');
+const PRODUCT_NUMBER =
+  /(?:\b(?:frit|fritte|ferro|fusion|mason|stain) \d{4,6}|\bminspar 200|\bom 4|(?<!6 )\btile 6|(?:#|\bno\.?) \d+)$/i;
+const MAX_INGREDIENT_WORD_COUNT = 7;
+
+/** It only resolves doubtful lines: an ingredient does not have to be known. */
+export function isKnownMaterial(text: string): boolean {
+  return KNOWN_MATERIAL.test(text);
+}
+
+/** Returns false for a sentence, and for a label such as "Specific gravity". */
+export function isPlausibleIngredient(name: string): boolean {
+  const mainText = name.replace(/\([^()]*\)/g, '').trim();
+  const wordCount = mainText.split(' ').length;
+  return (
+    /\p{L}.|.\p{L}|^\d{4}$/u.test(mainText) &&
+    !PROSE.test(mainText) &&
+    wordCount <= MAX_INGREDIENT_WORD_COUNT
+  );
+}
+
+/** Returns true if the last number of `text` is part of a name, as in "Ferro Frit 3134". */
+export function endsWithProductNumber(text: string): boolean {
+  return PRODUCT_NUMBER.test(text);
+}
