@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { SavedPostsSection } from '@/components/feed/saved-posts-section';
 import { PotSilhouette } from '@/components/illustrations/pot-silhouette';
 import {
   ILLUSTRATION_TILE_SIZE,
@@ -31,6 +32,7 @@ export function InspirationList(): ReactNode {
       search={search}
       onSearchChange={setSearch}
       filter={filter}
+      header={<SavedPostsSection />}
       columnCount={width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1}
       emptyState={<NoInspirations />}
       renderItem={(inspiration) => <InspirationCard inspiration={inspiration} />}

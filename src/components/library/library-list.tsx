@@ -23,7 +23,7 @@ interface LibraryListProps<Item, FilterValue extends string> {
   /** Scrolls with the items. It is hidden during a search or a filter. */
   header?: ReactNode;
   columnCount?: number;
-  /** Replaces everything if there are no records at all. */
+  /** Replaces everything but `header` if there are no records at all. */
   emptyState: ReactNode;
   renderItem: (item: Item) => ReactElement;
 }
@@ -42,7 +42,14 @@ export function LibraryList<Item extends { id: string }, FilterValue extends str
 }: LibraryListProps<Item, FilterValue>): ReactNode {
   const isFiltered = search !== '' || !!filter?.value;
   if (!query.data) return <QueryView query={query}>{() => null}</QueryView>;
-  if (query.data.length === 0 && !isFiltered && !query.isPlaceholderData) return emptyState;
+  if (query.data.length === 0 && !isFiltered && !query.isPlaceholderData) {
+    return (
+      <>
+        <View style={styles.controls}>{header}</View>
+        {emptyState}
+      </>
+    );
+  }
 
   function clearFilters(): void {
     onSearchChange('');
