@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+
 import { groupByKey } from '@/lib/collections/arrays';
 import { isOneOf } from '@/lib/database/conditions';
 import type { Database, Executor } from '@/lib/database/database';
@@ -9,12 +11,18 @@ import type { PieceFields } from './create-pieces';
 
 export type FolderAssignment = Pick<Piece, 'id' | 'folderId'>;
 
+/** Writes nothing if no field changes, so that a backup merge does not treat the piece as newer. */
 export function updatePiece(
   database: Database,
   pieceId: string,
   fields: Partial<PieceFields>,
 ): Promise<void> {
-  return database.runTransaction((transaction) => writeFields(transaction, [pieceId], fields));
+  return database.runTransaction(async (transaction) => {
+    const [piece] = await transaction.select().from(pieces).where(eq(pieces.id, pieceId));
+    const storedFields: Record<string, unknown> = { ...piece };
+    const hasChange = Object.entries(fields).some(([name, value]) => value !== storedFields[name]);
+    if (hasChange) await writeFields(transaction, [pieceId], fields);
+  });
 }
 
 /** Sets the folder of `pieceIds`, and returns the previous folder of each piece that changed. */

@@ -2,7 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useRef, useState } from 'react';
 
 import { logError } from '@/lib/errors/log-error';
-import { showToast } from '@/lib/feedback/toast';
+import { dismissToast, showToast, useToastStore } from '@/lib/feedback/toast';
 import { useNotebookMutation } from '@/lib/notebook/use-notebook-mutation';
 
 import {
@@ -37,11 +37,9 @@ export function useAdvancePieces(): AdvanceAction {
   const advanceMutation = useNotebookMutation(
     ({ database }, pieceIds: readonly string[]) => advancePieces(database, pieceIds),
     (result) => {
-      const undoAction = { label: 'Undo', onPress: () => undoMutation.mutate(result) };
-      showToast({
-        message: describeAdvance(result),
-        action: result.transitions.length > 0 ? undoAction : undefined,
-      });
+      // The toast can cover the button, where the second tap of a double tap would press Undo.
+      const undo = (): void => undoMutation.mutate(result);
+      setTimeout(() => showAdvanceToast(result, undo), ADVANCE_THROTTLE_MS);
     },
     refreshCardsInPlace,
   );
@@ -59,9 +57,19 @@ export function useAdvancePieces(): AdvanceAction {
     if (isThrottledRef.current) return;
     isThrottledRef.current = true;
     setIsThrottled(true);
+    dismissToast();
     impactAsync(ImpactFeedbackStyle.Light).catch((error) => logError('impactAsync', error));
     advanceMutation.mutate(pieceIds);
   }
 
   return { advance, isDisabled: isThrottled || advanceMutation.isPending };
+}
+
+function showAdvanceToast(result: AdvanceResult, undo: () => void): void {
+  // An error since the tap, such as a pending edit that was not saved, must stay visible.
+  if (useToastStore.getState().toast?.isError) return;
+  showToast({
+    message: describeAdvance(result),
+    action: result.transitions.length > 0 ? { label: 'Undo', onPress: undo } : undefined,
+  });
 }

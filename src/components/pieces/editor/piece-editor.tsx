@@ -18,6 +18,7 @@ import {
   type PieceEditorOutput,
 } from '@/lib/pieces/piece-editor-schema';
 
+import { NewPiecePreview } from './new-piece-preview';
 import { PotFormField } from './pot-form-field';
 import { QuantityField } from './quantity-field';
 
@@ -62,11 +63,12 @@ export function PieceEditor<Result>({
       }
     >
       <ScreenScrollView>
+        {mode === 'create' && <NewPiecePreview control={control} quantity={quantity} />}
         <FormTextField
           control={control}
           name="title"
           label="Title"
-          placeholder="Optional, like everything here"
+          placeholder="Such as Market mug"
           enterKeyHint="done"
         />
         <PotFormField control={control} />

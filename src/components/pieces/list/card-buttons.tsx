@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { MIN_TOUCH_SIZE } from '@/components/ui/theme';
@@ -31,14 +30,9 @@ export function AdvanceButton({ card }: { card: PieceCardData }): ReactNode {
 
 export function BatchButton({ title, onPress }: { title: string; onPress: () => void }): ReactNode {
   return (
-    <Touchable
-      aria-label={`Select the batch of ${title}`}
-      onPress={onPress}
-      style={styles.batchButton}
-    >
-      <Icon name="checkmark-done" size={22} color="primary" />
-      <Text variant="captionStrong" color="primary" maxFontSizeMultiplier={1.2}>
-        Batch
+    <Touchable aria-label={`Select batch of ${title}`} onPress={onPress} style={styles.batchButton}>
+      <Text variant="captionStrong" color="primary" maxFontSizeMultiplier={1.2} isCentered>
+        Select batch
       </Text>
     </Touchable>
   );

@@ -60,7 +60,7 @@ export function PieceList({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onEndReached={onEndReached}
-      onEndReachedThreshold={1.5}
+      onEndReachedThreshold={1}
       contentContainerStyle={styles.content}
     />
   );

@@ -10,7 +10,7 @@ import { readPieceCards, type PieceCardData } from './piece-cards';
 import { matchesCriteria } from './piece-conditions';
 import type { PieceCriteria, SortOrder } from './piece-criteria';
 
-export const PIECES_PER_PAGE = 30;
+export const PIECES_PER_PAGE = 20;
 
 /** The position of a piece in a sort order. */
 export interface PieceCursor {
