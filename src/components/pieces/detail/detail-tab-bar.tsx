@@ -1,11 +1,16 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, type LayoutRectangle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import {
+  AccessibilityInfo,
+  ScrollView,
+  useWindowDimensions,
+  type LayoutRectangle,
+} from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { createStylesHook, MIN_TOUCH_SIZE, spacing } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/touchable';
 import { STAGES, type Stage } from '@/lib/domain/stages';
+import { logError } from '@/lib/errors/log-error';
 
 import { DETAIL_TAB_LABELS, DETAIL_TABS } from './detail-tabs';
 import { StageDot } from './stage-dot';
@@ -21,15 +26,16 @@ interface DetailTabBarProps {
 export function DetailTabBar({ stage, selectedIndex, onSelect }: DetailTabBarProps): ReactNode {
   const styles = useStyles();
   const { width: windowWidth } = useWindowDimensions();
-  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const [tabCenters, setTabCenters] = useState<Record<number, number>>({});
   const selectedCenter = tabCenters[selectedIndex] ?? 0;
 
   useEffect(() => {
     const x = Math.max(0, selectedCenter - windowWidth / 2);
-    scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
-  }, [selectedCenter, windowWidth, isMotionReduced]);
+    AccessibilityInfo.isReduceMotionEnabled()
+      .then((isMotionReduced) => scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced }))
+      .catch((error) => logError('isReduceMotionEnabled', error));
+  }, [selectedCenter, windowWidth]);
 
   function recordTabCenter(tabIndex: number, { x, width }: LayoutRectangle): void {
     setTabCenters((centers) => ({ ...centers, [tabIndex]: x + width / 2 }));
