@@ -22,7 +22,7 @@ beforeEach(async () => {
 });
 
 describe('Media strip', () => {
-  it('adds several picked items in the order of selection', async () => {
+  it('shows several picked items, the last one first', async () => {
     app.mediaPicker.pickMedia.mockResolvedValue([
       await createPhotoSource(app.fileStore),
       await createVideoSource(app.fileStore),
@@ -31,7 +31,18 @@ describe('Media strip', () => {
 
     await pressButton('Photos');
 
-    expect(await screen.findByRole('button', { name: 'Video 2 of 2' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Video 1 of 2' })).toBeOnTheScreen();
+  });
+
+  it('opens the viewer in the order of the strip', async () => {
+    await createTestMedia(app, piece.id, { kind: 'video' });
+    await createTestMedia(app, piece.id);
+    await renderPiece();
+
+    await pressButton('Photo 1 of 2');
+    await pressButton('Next');
+
+    expect(screen.getByRole('button', { name: 'Delete video' })).toBeOnTheScreen();
   });
 
   it('explains why a long video was refused', async () => {

@@ -82,6 +82,16 @@ describe('Media viewer', () => {
     expect(await listMediaFileNames(app.fileStore)).toEqual([firstPhoto.fileName]);
   });
 
+  it('shows the following item after a deletion', async () => {
+    await createMedia();
+    await createMedia({ stage: 'glazed' });
+    await renderViewer(await createMedia({ stage: 'bisque' }));
+
+    await deleteCurrentPhoto();
+
+    expect(await screen.findByRole('heading', { name: '2 of 2' })).toBeOnTheScreen();
+  });
+
   it('keeps the photo if the confirmation is canceled', async () => {
     await renderViewer(await createMedia());
 

@@ -32,7 +32,17 @@ export function startSceneAnimation(canvas: HTMLCanvasElement, scene: ImageBitma
     // Nine slices: the square image in the center, and its edge pixels stretched to fill the canvas.
     for (const x of getSlices(scene.width, left, width)) {
       for (const y of getSlices(scene.height, top, height)) {
-        context?.drawImage(scene, x[0], y[0], x[1], y[1], x[2], y[2], x[3], y[3]);
+        context?.drawImage(
+          scene,
+          x.sourceStart,
+          y.sourceStart,
+          x.sourceLength,
+          y.sourceLength,
+          x.start,
+          y.start,
+          x.length,
+          y.length,
+        );
       }
     }
   }
@@ -42,13 +52,18 @@ export function startSceneAnimation(canvas: HTMLCanvasElement, scene: ImageBitma
   return () => clearInterval(interval);
 }
 
-type Slice = [sourceStart: number, sourceLength: number, start: number, length: number];
+interface Slice {
+  sourceStart: number;
+  sourceLength: number;
+  start: number;
+  length: number;
+}
 
 function getSlices(sourceLength: number, offset: number, canvasLength: number): Slice[] {
   const end = offset + POT_IMAGE_SIZE_PX;
   return [
-    [0, 1, 0, offset],
-    [0, sourceLength, offset, POT_IMAGE_SIZE_PX],
-    [sourceLength - 1, 1, end, canvasLength - end],
+    { sourceStart: 0, sourceLength: 1, start: 0, length: offset },
+    { sourceStart: 0, sourceLength, start: offset, length: POT_IMAGE_SIZE_PX },
+    { sourceStart: sourceLength - 1, sourceLength: 1, start: end, length: canvasLength - end },
   ];
 }

@@ -13,9 +13,14 @@ function hasItems(items: Media[]): items is [Media, ...Media[]] {
 }
 
 export default function MediaViewerRoute(): ReactNode {
-  const { id, ownerId, stage } = viewerParamsSchema.parse(useLocalSearchParams());
+  const { id, ownerId, stage, isNewestFirst } = viewerParamsSchema.parse(useLocalSearchParams());
   const { data, isError, refetch } = useOwnerMedia(ownerId, stage);
-  const query = { data: data && (hasItems(data) ? data : null), isError, refetch };
+  const sortedItems = data && isNewestFirst ? [...data].reverse() : data;
+  const query = {
+    data: sortedItems && (hasItems(sortedItems) ? sortedItems : null),
+    isError,
+    refetch,
+  };
   return (
     <ForceDarkContext value>
       <RecordLoader query={query} noun="photo">

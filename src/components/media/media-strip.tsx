@@ -37,21 +37,24 @@ export function MediaStrip({ owner, stage, isPhotosOnly = false }: MediaStripPro
     if (await camera.requestPermission()) openCamera({ target, allowsVideos: !isPhotosOnly });
   }
 
-  const tiles = items.map((item, index) => (
-    <MediaTile
-      key={item.id}
-      media={item}
-      label={formatMediaLabel(item, index, items.length)}
-      size={TILE_SIZE}
-      onPress={() => openMediaViewer(item, stage)}
-    />
-  ));
+  const tiles = [...items]
+    .reverse()
+    .map((item, index) => (
+      <MediaTile
+        key={item.id}
+        media={item}
+        label={formatMediaLabel(item, index, items.length)}
+        size={TILE_SIZE}
+        onPress={() => openMediaViewer(item, { stage, isNewestFirst: true })}
+      />
+    ));
 
   return (
     <View style={styles.container}>
       <ScrollView
         horizontal
         nestedScrollEnabled
+        alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
@@ -69,7 +72,7 @@ export function MediaStrip({ owner, stage, isPhotosOnly = false }: MediaStripPro
             <ActivityIndicator aria-label="Adding photos" color={colors.primary} />
           </View>
         )}
-        {tiles.reverse()}
+        {tiles}
       </ScrollView>
       {camera.status === 'denied' && (
         <PermissionNotice name="camera" onOpenSettings={camera.openSettings} />
@@ -100,7 +103,7 @@ function AddButton({ icon, label, ...props }: AddButtonProps): ReactNode {
 const useStyles = createStylesHook((colors) => ({
   container: { gap: spacing.md },
   // The row scrolls through the screen's padding, to its edges.
-  scrollView: { marginHorizontal: -spacing.lg },
+  scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg },
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   tile: {
     minWidth: TILE_SIZE,

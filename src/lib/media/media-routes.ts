@@ -41,12 +41,22 @@ export const viewerParamsSchema = z.object({
   id: z.string(),
   ownerId: z.string().catch(''),
   stage: z.enum(STAGES).optional().catch(undefined),
+  isNewestFirst: z.stringbool().catch(false),
 });
 
-/** Opens the viewer at `id`. It pages through the media of `ownerId`, or of its `stage` only. */
+interface ViewerOptions {
+  /** Limits the pages to one stage. */
+  stage?: Stage;
+  isNewestFirst?: boolean;
+}
+
+/** Opens the viewer at `id`. It pages through the media of `ownerId`. */
 export function openMediaViewer(
   { id, ownerId }: Pick<Media, 'id' | 'ownerId'>,
-  stage?: Stage,
+  { stage, isNewestFirst = false }: ViewerOptions = {},
 ): void {
-  router.navigate({ pathname: '/media/[id]', params: { id, ownerId, ...(stage && { stage }) } });
+  router.navigate({
+    pathname: '/media/[id]',
+    params: { id, ownerId, isNewestFirst: String(isNewestFirst), ...(stage && { stage }) },
+  });
 }

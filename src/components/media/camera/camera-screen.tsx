@@ -117,5 +117,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
-  notice: { position: 'absolute', top: spacing.md, left: spacing.lg, right: spacing.lg },
+  notice: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

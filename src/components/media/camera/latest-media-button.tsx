@@ -30,7 +30,7 @@ export function LatestMediaButton({
         <Touchable
           aria-label={`Review, ${items.length} saved`}
           disabled={disabled}
-          onPress={() => openMediaViewer(latest, target.stage)}
+          onPress={() => openMediaViewer(latest, { stage: target.stage, isNewestFirst: true })}
         >
           <MediaThumbnail media={latest} size={MIN_TOUCH_SIZE} />
           <View style={styles.badge}>

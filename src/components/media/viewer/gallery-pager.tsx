@@ -7,7 +7,7 @@ import { navigateBack } from '@/lib/navigation/navigate-back';
 
 import { useLayoutSize } from '../use-layout-size';
 
-const MAX_ZOOM_SCALE = 4;
+const MAX_ZOOM_SCALE = 3.5;
 // Each mounted page holds a full-size bitmap.
 const MOUNTED_PAGE_COUNT = 3;
 

@@ -50,7 +50,7 @@ export function GalleryScreen<Item extends GalleryPage>({
 
   return (
     <DarkScreen header={header} footer={footer}>
-      {/* The pager keeps its scroll offset and zoom, so it remounts after a deletion. */}
+      {/* The pager keeps its scroll offset and zoom, so it remounts when the item count changes. */}
       <GalleryPager key={items.length} {...pagerProps} />
     </DarkScreen>
   );

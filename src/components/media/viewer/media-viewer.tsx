@@ -20,10 +20,13 @@ interface MediaViewerProps {
 
 /** A whole screen that shows stored photos and videos. A video plays while it is the current page. */
 export function MediaViewer({ items, initialMediaId }: MediaViewerProps): ReactNode {
-  const [selectedIndex, setSelectedIndex] = useState(() =>
-    items.findIndex((item) => item.id === initialMediaId),
-  );
-  const index = Math.max(0, Math.min(selectedIndex, items.length - 1));
+  // The selection follows its item when media is added, and keeps its index when the item is deleted.
+  const [selection, setSelection] = useState<{ id?: string; index: number }>({
+    id: initialMediaId,
+    index: 0,
+  });
+  const foundIndex = items.findIndex((item) => item.id === selection.id);
+  const index = foundIndex >= 0 ? foundIndex : Math.min(selection.index, items.length - 1);
   const current = items[index] ?? items[0];
 
   const fileUri = useMediaFileUri(current.fileName);
@@ -40,11 +43,20 @@ export function MediaViewer({ items, initialMediaId }: MediaViewerProps): ReactN
     if (items.length === 1) navigateBack();
   });
 
+  function selectIndex(nextIndex: number): void {
+    setSelection({ id: items[nextIndex]?.id, index: nextIndex });
+  }
+
+  function deleteCurrentItem(): void {
+    selectIndex(index);
+    deleteMedia.mutate(current.id);
+  }
+
   return (
     <GalleryScreen
       items={items}
       index={index}
-      onIndexChange={setSelectedIndex}
+      onIndexChange={selectIndex}
       onTap={() => videoUri && togglePlayback(player)}
       renderItem={(item, itemIndex) => (
         <MediaPage
@@ -58,7 +70,7 @@ export function MediaViewer({ items, initialMediaId }: MediaViewerProps): ReactN
           {videoUri && (
             <VideoControls key={current.id} player={player} durationS={current.durationS} />
           )}
-          <MediaActions media={current} onDelete={() => deleteMedia.mutate(current.id)} />
+          <MediaActions media={current} onDelete={deleteCurrentItem} />
         </>
       }
     />
