@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Icon, type IconName } from './icon';
@@ -47,11 +47,17 @@ export function ChipGroup({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.group}>{children}</View>;
 }
 
+interface ChipRowProps {
+  children: ReactNode;
+  ref?: Ref<ScrollView>;
+}
+
 /** Chips on one scrolling line. It extends through its parent's 16-point side padding. */
-export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+export function ChipRow({ children, ref }: ChipRowProps): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

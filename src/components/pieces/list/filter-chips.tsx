@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { STAGE_LABELS, STAGES, type Stage } from '@/lib/domain/stages';
@@ -7,6 +7,9 @@ import type { PieceCriteria, PieceFilters } from '@/lib/pieces/list/piece-criter
 import { useStageCounts } from '@/lib/pieces/list/use-piece-list';
 
 import { clearFolderFilter } from './notebook-routes';
+
+// The selected chip scrolls to this distance from the left edge, so its neighbors stay visible.
+const SELECTED_CHIP_INSET = 140;
 
 interface FilterChipsProps {
   criteria: PieceCriteria;
@@ -18,6 +21,14 @@ interface FilterChipsProps {
 export function FilterChips({ criteria, folderName, onChange }: FilterChipsProps): ReactNode {
   const { data: counts } = useStageCounts(criteria);
   const { filters } = criteria;
+  const rowRef = useRef<ScrollView>(null);
+  const chipOffsetsRef = useRef(new Map<Stage, number>());
+  const firstSelectedStage = STAGES.find((stage) => filters.stage.includes(stage));
+
+  useEffect(() => {
+    const chipOffset = (firstSelectedStage && chipOffsetsRef.current.get(firstSelectedStage)) ?? 0;
+    rowRef.current?.scrollTo({ x: Math.max(0, chipOffset - SELECTED_CHIP_INSET) });
+  }, [firstSelectedStage]);
 
   function selectStage(stage: Stage): void {
     const isOnlySelectedStage = filters.stage.length === 1 && filters.stage.includes(stage);
@@ -25,7 +36,7 @@ export function FilterChips({ criteria, folderName, onChange }: FilterChipsProps
   }
 
   return (
-    <ChipRow>
+    <ChipRow ref={rowRef}>
       {folderName !== undefined && (
         <View style={styles.folderChip}>
           <Chip
@@ -49,6 +60,7 @@ export function FilterChips({ criteria, folderName, onChange }: FilterChipsProps
           label={counts ? `${STAGE_LABELS[stage]} ${counts[stage]}` : STAGE_LABELS[stage]}
           isSelected={filters.stage.includes(stage)}
           onPress={() => selectStage(stage)}
+          onLayout={(event) => chipOffsetsRef.current.set(stage, event.nativeEvent.layout.x)}
         />
       ))}
     </ChipRow>
