@@ -16,7 +16,7 @@ const KEYS_REFETCHED_ON_CONNECT = [
 ];
 
 /** Opens the socket and applies its events to the cache. Returns the function that closes it. */
-export function startLiveUpdates(session: FeedSession): () => void {
+function startLiveUpdates(session: FeedSession): () => void {
   const { api, queryClient } = session;
   const timeoutByPostId = new Map<string, ReturnType<typeof setTimeout>>();
 

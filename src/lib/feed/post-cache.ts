@@ -39,7 +39,6 @@ export function patchCachedPost(
 
 export function removeCachedPost(queryClient: QueryClient, postId: string): void {
   removeNewPostIds(queryClient, [postId]);
-  if (!findCachedPost(queryClient, postId)) return;
   updateCachedPosts(queryClient, (post) => (post.id === postId ? null : post));
 }
 

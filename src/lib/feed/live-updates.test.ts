@@ -1,0 +1,45 @@
+import { createCachedFeed } from '@tests/support/test-community-cache';
+
+import { REFRESH_DELAY_MS, retainLiveUpdates } from './live-updates';
+import { findCachedPost } from './post-cache';
+
+beforeEach(() => jest.useFakeTimers());
+
+async function createLiveFeed(options) {
+  const feed = await createCachedFeed(options);
+  const release = retainLiveUpdates(feed.session);
+  await jest.advanceTimersByTimeAsync(0);
+  return { ...feed, release };
+}
+
+describe('retainLiveUpdates', () => {
+  it('fetches a post once for a burst of changes', async () => {
+    const { server, network, queryClient, posts } = await createLiveFeed();
+
+    await Promise.all(
+      Array.from({ length: 30 }, () => server.addMember().api.likePost(posts[0].id)),
+    );
+    await jest.advanceTimersByTimeAsync(REFRESH_DELAY_MS);
+
+    expect(network.countCalls('getPost')).toBe(1);
+    expect(findCachedPost(queryClient, posts[0].id)).toMatchObject({ likeCount: 30 });
+  });
+
+  it('ignores a change to a post that is not cached', async () => {
+    const { network, author, posts } = await createLiveFeed({ postCount: 21 });
+
+    await author.api.likePost(posts[20].id);
+    await jest.advanceTimersByTimeAsync(REFRESH_DELAY_MS);
+
+    expect(network.countCalls('getPost')).toBe(0);
+  });
+
+  it('keeps the socket open while another screen retains it', async () => {
+    const { server, session, release } = await createLiveFeed();
+    retainLiveUpdates(session);
+
+    release();
+
+    expect(server.store.sockets.size).toBe(1);
+  });
+});
