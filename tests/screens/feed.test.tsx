@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { setAppState } from '@tests/support/app-state';
 import { pressButton } from '@tests/support/interactions';
 import { advanceTime, createTestApp, renderApp, restartApp } from '@tests/support/render-app';
 import { signInTestMember } from '@tests/support/test-community';
@@ -84,6 +85,19 @@ describe('the photo carousel', () => {
     expect(screen.getByText('2/3', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
+  it('downloads a photo again after a failure', async () => {
+    const { app } = await createFeedTestApp();
+    await renderApp(app, '/feed');
+    fireEvent(await screen.findByTestId('remote-photo'), 'error', {
+      nativeEvent: { error: 'timeout' },
+    });
+    expect(screen.queryByTestId('remote-photo')).toBeNull();
+
+    await advanceTime(1000);
+
+    expect(screen.getByTestId('remote-photo')).toBeOnTheScreen();
+  });
+
   it('opens the viewer at the pressed photo', async () => {
     const { app } = await createFeedTestApp({ postFields: { images: [IMAGE, IMAGE, IMAGE] } });
     await renderApp(app, '/feed');
@@ -118,6 +132,31 @@ describe('without the server', () => {
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/can’t be reached/);
     expect(screen.getByText('Serving bowl')).toBeOnTheScreen();
+  });
+
+  it('shows a banner when the server fails on return from the background', async () => {
+    const { app, network } = await createFeedTestApp();
+    await renderApp(app, '/feed');
+    await screen.findByText('Serving bowl');
+    await setAppState('background');
+    network.isFailing = true;
+
+    await setAppState('active');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/can’t be reached/);
+  });
+
+  it('removes the banner when the connection returns', async () => {
+    const { app, network } = await createFeedTestApp();
+    await renderApp(app, '/feed');
+    await screen.findByText('Serving bowl');
+    act(() => network.setOnline(false));
+    await pullToRefresh();
+
+    act(() => network.setOnline(true));
+    await advanceTime(100);
+
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   it('loads the first page when the connection returns', async () => {

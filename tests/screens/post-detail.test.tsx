@@ -11,7 +11,7 @@ describe('Post Detail', () => {
     await renderApp(app, `/posts/${post.id}`);
 
     expect(await screen.findByText('Speckled buff')).toBeOnTheScreen();
-    expect(screen.getByText('Layer 1 · Glaze · Dipped · 2 coats · Rim')).toBeOnTheScreen();
+    expect(screen.getByText('Layer 1 (glaze) Dipped · 2 coats · Rim')).toBeOnTheScreen();
     expect(screen.getByText('Cone 6 · Oxidation')).toBeOnTheScreen();
   });
 

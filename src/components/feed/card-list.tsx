@@ -8,6 +8,7 @@ import type { PagedList } from '@/lib/feed/use-paged-list';
 
 import { ConnectionBanner, LoadErrorState, NextPageStatus } from './connection-states';
 import { useRefreshControl } from './use-refresh-control';
+import { useTopAnchor } from './use-top-anchor';
 
 export interface CardListProps<Item> {
   list: PagedList<Item>;
@@ -27,6 +28,7 @@ export function CardList<Item extends { id: string }>({
   ref,
 }: CardListProps<Item>): ReactNode {
   const refreshControl = useRefreshControl(refresh);
+  const { listKey, trackScroll } = useTopAnchor(query.data?.[0]?.id);
   const retryRefresh = (): void => void refresh();
 
   if (!query.data?.length && !query.hasNextPage) {
@@ -48,6 +50,7 @@ export function CardList<Item extends { id: string }>({
     <>
       <ConnectionBanner hasRefreshFailed={query.isRefetchError} onRetry={retryRefresh} />
       <FlashList
+        key={listKey}
         ref={ref}
         testID="card-list"
         data={query.data}
@@ -56,6 +59,7 @@ export function CardList<Item extends { id: string }>({
         ListHeaderComponent={header}
         ItemSeparatorComponent={CardSeparator}
         ListFooterComponent={<NextPageStatus query={query} />}
+        onScroll={trackScroll}
         onEndReached={loadNextPage}
         onEndReachedThreshold={2}
         refreshControl={refreshControl}

@@ -48,7 +48,7 @@ export function ConnectionBanner({ hasRefreshFailed, onRetry }: ConnectionBanner
       <Banner
         tone="warning"
         icon="cloud-offline-outline"
-        message={`${cause} Showing what loaded last.`}
+        message={`${cause} This may be out of date.`}
         action={isOnline ? { label: 'Retry', onPress: onRetry } : undefined}
       />
     </View>

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { router, useScrollToTop } from 'expo-router';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { router, useIsFocused, useScrollToTop } from 'expo-router';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueuedPosts } from '@/components/post-queue/queued-posts';
@@ -22,30 +22,30 @@ export function FeedScreen(): ReactNode {
   const feed = useFeed();
   const isOnline = useIsOnline();
   const listRef = useRef<FlashListRef<Post>>(null);
-  // FlashList keeps the visible card in place when posts arrive above it. A new key starts at the top.
-  const [listKey, setListKey] = useState(0);
+  const isFocused = useIsFocused();
   const queuedCount = useQueuedPosts().length;
   const previousQueuedCountRef = useRef(queuedCount);
 
   useScrollToTop(listRef);
 
+  // A post that was just shared is queued at the top, so the user should land there.
   useEffect(() => {
-    if (queuedCount > previousQueuedCountRef.current) listRef.current?.scrollToTop();
+    if (!isFocused) return;
+    if (queuedCount > previousQueuedCountRef.current)
+      listRef.current?.scrollToTop({ animated: false });
     previousQueuedCountRef.current = queuedCount;
-  }, [queuedCount]);
+  }, [queuedCount, isFocused]);
 
-  async function showNewestPosts(): Promise<boolean> {
-    const isRefreshed = await feed.refresh();
-    if (isRefreshed) setListKey((key) => key + 1);
-    return isRefreshed;
+  function showNewPosts(): void {
+    listRef.current?.scrollToTop({ animated: false });
+    void feed.refresh();
   }
 
   return (
     <Screen header={<TabHeader title="Feed" actions={<HeaderActions />} />}>
       <PostList
-        key={listKey}
         ref={listRef}
-        list={{ ...feed, refresh: showNewestPosts }}
+        list={feed}
         header={<QueuedPosts />}
         emptyState={
           <EmptyState
@@ -58,10 +58,7 @@ export function FeedScreen(): ReactNode {
         }
       />
       {feed.hasNewPosts && isOnline && !feed.query.isRefetchError && (
-        <NewPostsButton
-          isLoading={feed.query.isRefetching}
-          onPress={() => void showNewestPosts()}
-        />
+        <NewPostsButton isLoading={feed.query.isRefetching} onPress={showNewPosts} />
       )}
     </Screen>
   );

@@ -1,12 +1,13 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import type { ImageContentFit } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { createStylesHook, darkColors, radii, spacing } from '@/components/ui/theme';
 import type { MediaSource } from '@/lib/api/feed-api';
 import { getFrameAspectRatio } from '@/lib/feed/photo-layout';
+
+import { RemotePhoto } from './remote-photo';
 
 export interface CarouselPhoto {
   source: MediaSource;
@@ -72,7 +73,7 @@ function PhotoPages({
           >
             {/* Only the visible photo and its neighbors are downloaded. */}
             {Math.abs(photoIndex - pageIndex) <= 1 && (
-              <CarouselImage source={photo.source} contentFit={contentFit} />
+              <RemotePhoto source={photo.source} contentFit={contentFit} />
             )}
           </Pressable>
         ))}
@@ -85,19 +86,6 @@ function PhotoPages({
         </View>
       )}
     </>
-  );
-}
-
-function CarouselImage(props: { source: MediaSource; contentFit: ImageContentFit }): ReactNode {
-  const [hasFailed, setHasFailed] = useState(false);
-  if (hasFailed) return <Icon name="image-outline" size={40} color="textSecondary" />;
-  return (
-    <Image
-      transition={150}
-      onError={() => setHasFailed(true)}
-      style={StyleSheet.absoluteFill}
-      {...props}
-    />
   );
 }
 

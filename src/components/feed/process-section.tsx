@@ -4,7 +4,6 @@ import type { IconName } from '@/components/ui/icon';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import type { ProcessDetails } from '@/lib/api/api-types';
 import { listProcessSteps, type ProcessStep } from '@/lib/feed/process-steps';
-import { joinDetails } from '@/lib/text/format-text';
 
 const STEP_ICONS: Record<ProcessStep['kind'], IconName> = {
   clay: 'cube-outline',
@@ -28,7 +27,7 @@ export function ProcessSection({ process, onSearch }: ProcessSectionProps): Reac
           key={label}
           icon={STEP_ICONS[kind]}
           title={title}
-          subtitle={joinDetails([label, details])}
+          subtitle={details ? `${label}\n${details}` : label}
           onPress={onSearch && searchText ? () => onSearch(searchText) : undefined}
         />
       ))}

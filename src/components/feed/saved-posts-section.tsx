@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -8,11 +7,13 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { createStylesHook, radii, spacing } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/touchable';
-import { useSession } from '@/lib/accounts/session-context';
 import type { Post } from '@/lib/api/api-types';
 import { openPost } from '@/lib/feed/feed-navigation';
 import { getPostTitle } from '@/lib/feed/post-text';
 import { useSavedPosts } from '@/lib/feed/use-posts';
+
+import { usePhotoSources } from './post-photos';
+import { RemotePhoto } from './remote-photo';
 
 const MAX_TILE_COUNT = 10;
 const TILE_SIZE = 104;
@@ -52,15 +53,12 @@ function SavedPostRow(): ReactNode {
 
 function SavedPostTile({ post }: { post: Post }): ReactNode {
   const styles = useStyles();
-  const { api } = useSession();
-  const [firstPhoto] = post.photos;
+  const [firstPhoto] = usePhotoSources(post.photos, 'thumbnail');
   return (
     <Touchable role="link" onPress={() => openPost(post.id)} style={styles.tile}>
-      <Image
-        source={firstPhoto && api.getMediaSource(firstPhoto.key, 'thumbnail')}
-        contentFit="cover"
-        style={styles.photo}
-      />
+      <View style={styles.photo}>
+        {firstPhoto && <RemotePhoto source={firstPhoto.source} contentFit="cover" />}
+      </View>
       <Text variant="label" numberOfLines={1}>
         {getPostTitle(post)}
       </Text>
@@ -82,5 +80,6 @@ const useStyles = createStylesHook((colors) => ({
     marginBottom: spacing.xs,
     borderRadius: radii.input,
     backgroundColor: colors.surfaceVariant,
+    overflow: 'hidden',
   },
 }));

@@ -1,6 +1,6 @@
 import { createCachedFeed } from '@tests/support/test-community-cache';
 
-import { REFRESH_DELAY_MS, retainLiveUpdates } from './live-updates';
+import { CONNECTION_TIMEOUT_MS, REFRESH_DELAY_MS, retainLiveUpdates } from './live-updates';
 import { findCachedPost } from './post-cache';
 
 beforeEach(() => jest.useFakeTimers());
@@ -32,6 +32,17 @@ describe('retainLiveUpdates', () => {
     await jest.advanceTimersByTimeAsync(REFRESH_DELAY_MS);
 
     expect(network.countCalls('getPost')).toBe(0);
+  });
+
+  it('fetches missed changes when the socket does not connect', async () => {
+    const { session, queryClient, author, posts } = await createCachedFeed();
+    jest.spyOn(session.api, 'subscribeToPosts').mockReturnValue(jest.fn());
+    await author.api.likePost(posts[0].id);
+
+    retainLiveUpdates(session);
+    await jest.advanceTimersByTimeAsync(CONNECTION_TIMEOUT_MS);
+
+    expect(findCachedPost(queryClient, posts[0].id)).toMatchObject({ likeCount: 1 });
   });
 
   it('keeps the socket open while another screen retains it', async () => {

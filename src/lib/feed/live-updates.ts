@@ -1,12 +1,15 @@
 import type { PostEvent, PostEventName } from '@/lib/api/api-types';
 import { logError } from '@/lib/errors/log-error';
 
-import { addNewPostIds, findCachedPost, removeCachedPost } from './post-cache';
+import { addNewPostIds, findCachedPost, removeCachedPost, setFeedError } from './post-cache';
 import { COMMENTS_KEY, FILTERED_POSTS_KEY, POST_DETAILS_KEY, SAVED_POSTS_KEY } from './query-keys';
 import { refreshPost, synchronizeFeed, type FeedSession } from './refresh-posts';
 
 /** The changes to a post within this interval cause one request. */
 export const REFRESH_DELAY_MS = 500;
+
+/** Missed changes are fetched when the socket connects, or after this time without it. */
+export const CONNECTION_TIMEOUT_MS = 5000;
 
 const KEYS_REFETCHED_ON_CONNECT = [
   SAVED_POSTS_KEY,
@@ -41,15 +44,18 @@ function startLiveUpdates(session: FeedSession): () => void {
   }
 
   function fetchMissedChanges(): void {
-    synchronizeFeed(session).catch((error) => logError('synchronizeFeed', error));
+    clearTimeout(connectionTimeout);
+    synchronizeFeed(session).catch((error: Error) => setFeedError(queryClient, error));
     for (const queryKey of KEYS_REFETCHED_ON_CONNECT) {
       void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
     }
   }
 
+  const connectionTimeout = setTimeout(fetchMissedChanges, CONNECTION_TIMEOUT_MS);
   const closeSocket = api.subscribeToPosts({ onEvent: applyEvent, onConnect: fetchMissedChanges });
   return () => {
     closeSocket();
+    clearTimeout(connectionTimeout);
     for (const timeout of timeoutByPostId.values()) clearTimeout(timeout);
   };
 }

@@ -52,6 +52,12 @@ export function prependFeedPost(queryClient: QueryClient, newPost: Post): void {
   });
 }
 
+/** Keeps the Feed's posts and reports `error` as a failed refresh. The next update clears it. */
+export function setFeedError(queryClient: QueryClient, error: Error): void {
+  const feedQuery = queryClient.getQueryCache().find({ queryKey: FEED_KEY });
+  feedQuery?.setState({ status: 'error', error, fetchMeta: null });
+}
+
 /** Records posts that belong at the top of the Feed. They are shown only when the user asks. */
 export function addNewPostIds(queryClient: QueryClient, postIds: string[]): void {
   queryClient.setQueryData<string[]>(NEW_POST_IDS_KEY, (ids = []) => [

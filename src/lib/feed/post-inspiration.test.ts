@@ -39,7 +39,7 @@ describe('addPostToIdeas', () => {
         'It moved less than my test tile.',
         '',
         'Clay body: Speckled buff',
-        'Layer 1: Tenmoku · Glaze · Dipped · 1 coat · All over',
+        'Layer 1 (glaze): Tenmoku · Dipped · 1 coat · All over',
         'Layer 2: Wax',
         'Firing: Cone 6 · Oxidation',
       ].join('\n'),

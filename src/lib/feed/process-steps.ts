@@ -8,7 +8,7 @@ import { formatCone } from './post-text';
 
 export interface ProcessStep {
   kind: 'clay' | 'layer' | 'firing';
-  /** Unique within a post, such as "Layer 2". */
+  /** Unique within a post, such as "Layer 2 (glaze)". */
   label: string;
   title: string;
   details: string;
@@ -28,13 +28,14 @@ function buildClayStep({ clayBody }: ProcessDetails): ProcessStep {
 
 function buildLayerStep(layer: ProcessLayer, index: number): ProcessStep {
   const { material, type } = layer;
-  const typeLabel = type !== null && type !== 'other' && MATERIAL_TYPE_LABELS[type];
+  // Without a material, the title already is the type.
+  const typeSuffix =
+    material && type && type !== 'other' ? ` (${MATERIAL_TYPE_LABELS[type].toLowerCase()})` : '';
   return {
     kind: 'layer',
-    label: `Layer ${index + 1}`,
+    label: `Layer ${index + 1}${typeSuffix}`,
     title: getLayerTitle({ materialName: material || null, type }),
-    // Without a material, the title already is the type.
-    details: joinDetails([material && typeLabel, describeLayer(layer)]),
+    details: describeLayer(layer),
     searchText: material,
   };
 }

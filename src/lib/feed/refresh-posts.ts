@@ -5,6 +5,7 @@ import type { Post, PostPage } from '@/lib/api/api-types';
 import { listPagedItems, type PagedData } from './paged-queries';
 import {
   addNewPostIds,
+  listCachedFeedPosts,
   patchCachedPost,
   removeCachedPost,
   removeNewPostIds,
@@ -80,5 +81,8 @@ export async function synchronizeFeed(session: FeedSession): Promise<void> {
   }
 
   // Each of these was removed, or was displaced from the first page by newer posts.
-  await Promise.all([...unconfirmedIds].map((postId) => fetchPost(session, postId)));
+  const unconfirmedPosts = listCachedFeedPosts(queryClient).filter(({ id }) =>
+    unconfirmedIds.has(id),
+  );
+  await Promise.all(unconfirmedPosts.map((post) => fetchPost(session, post.id)));
 }

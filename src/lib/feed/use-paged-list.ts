@@ -10,8 +10,8 @@ import type { Page } from '@/lib/database/page';
 
 export interface PagedList<Item> {
   query: UseInfiniteQueryResult<Item[]>;
-  /** Replaces all pages with a new first page. On failure it keeps them and resolves to false. */
-  refresh: () => Promise<boolean>;
+  /** Replaces all pages with a new first page. A failure keeps them and sets `query.error`. */
+  refresh: () => Promise<void>;
   loadNextPage: () => void;
 }
 
@@ -22,13 +22,10 @@ export function usePagedList<Item>(
   const { queryClient } = useSession();
   const query = useInfiniteQuery(options, queryClient);
 
-  async function refresh(): Promise<boolean> {
+  async function refresh(): Promise<void> {
     // Otherwise the call below would join a request for the next page.
     await queryClient.cancelQueries({ queryKey: options.queryKey });
-    const [result] = await Promise.allSettled([
-      queryClient.infiniteQuery({ ...options, pages: 1 }),
-    ]);
-    return result.status === 'fulfilled';
+    await Promise.allSettled([queryClient.infiniteQuery({ ...options, pages: 1 })]);
   }
 
   function loadNextPage(): void {

@@ -58,6 +58,7 @@ export function CommentComposer({ onSend, inputRef }: CommentComposerProps): Rea
             placeholderTextColor={colors.textSecondary}
             cursorColor={colors.primary}
             multiline
+            numberOfLines={text === '' ? 1 : undefined}
             value={text}
             onChangeText={changeText}
             style={[inputStyles.text, styles.input]}
