@@ -56,7 +56,11 @@ def run_api(
     module: str = "dev.server.wsgi",
 ) -> Iterator[ApiProcess]:
     """Yields once gunicorn responds. Port 0 selects a free port."""
-    with socket.create_server((host, port)) as listener:
+    try:
+        listener = socket.create_server((host, port))
+    except OSError as error:
+        sys.exit(f"The API cannot listen on port {port}: {error.strerror}")
+    with listener:
         bound_port = listener.getsockname()[1]
         arguments = [
             "gunicorn",

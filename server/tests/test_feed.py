@@ -1,7 +1,8 @@
 import pytest
-from sqlalchemy import event
+from sqlalchemy import event, text
 
 from tests.support import create_post, list_ids
+from wareboard.posts.feed import SEARCH_SCAN_POST_COUNT
 
 
 @pytest.fixture
@@ -123,6 +124,31 @@ def test_search_finds_the_post(member, post, searchable_post, search):
 @pytest.mark.parametrize("search", ["celadon", "dish celadon", "cone 1", "cone 010", "%", "'"])
 def test_search_finds_nothing(member, searchable_post, search):
     assert list_ids(member, "/posts", search=search) == []
+
+
+def test_search_pages_through_recent_matches(author):
+    post_ids = [create_post(author)["id"] for _ in range(3)][::-1]
+
+    page = author.get("/posts?search=mug&limit=2").json
+
+    assert [item["id"] for item in page["items"]] == post_ids[:2]
+    assert list_ids(author, "/posts", search="mug", cursor=page["nextCursor"]) == post_ids[2:]
+
+
+def test_search_finds_posts_older_than_the_scanned_range(author, post, database):
+    database.execute(
+        text("SELECT nextval('posts_sequence_number_seq') FROM generate_series(1, :count)"),
+        {"count": SEARCH_SCAN_POST_COUNT},
+    )
+    recent_post = create_post(author)
+
+    assert list_ids(author, "/posts", search="mug") == [recent_post["id"], post["id"]]
+
+
+def test_search_combines_with_the_stage_filter(author, post):
+    glazed_post = create_post(author, stage="glazed")
+
+    assert list_ids(author, "/posts", search="mug", stage="in_progress") == [glazed_post["id"]]
 
 
 def test_blank_search_lists_every_post(member, post):

@@ -83,6 +83,8 @@ def init_database(app: APIFlask, settings: Settings) -> None:
         # Keeps addresses and members' text out of logged errors.
         "hide_parameters": True,
         "json_deserializer": from_json,
+        # JIT compilation takes longer than the queries that it would speed up.
+        "connect_args": {"options": "-c jit=off"},
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

@@ -78,6 +78,9 @@ def authenticate_request(token: str) -> Caller | None:
     if is_write:
         # Receive the body first, so that a slow client never holds a database connection.
         request.get_data(parse_form_data=True)
+    else:
+        # Reads need no transaction, and its ROLLBACK would discard psycopg's prepared statements.
+        db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
     caller = g.caller = find_caller(session_id, lock_account=is_write)
     return caller
 

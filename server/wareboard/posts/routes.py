@@ -26,7 +26,7 @@ blueprint = APIBlueprint("posts", __name__)
 @blueprint.output(PostPage)
 def list_posts(query_data: PostQuery) -> PostPage:
     """List the posts that match all given filters, newest first."""
-    return fetch_feed_page(query_data, get_caller().account_id)
+    return PostPage.model_validate(fetch_feed_page(query_data, get_caller().account_id))
 
 
 @blueprint.post("/posts")

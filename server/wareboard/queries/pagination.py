@@ -11,6 +11,9 @@ from wareboard.schemas.base import PageQuery
 AnySelect = Select[*tuple[Any, ...]]
 
 MAX_BIGINT = 2**63 - 1
+# The default values select the first page.
+ASCENDING_CURSOR = bindparam("cursor", 0, BigInteger)
+DESCENDING_CURSOR = bindparam("cursor", MAX_BIGINT, BigInteger)
 # PostgreSQL plans a prepared statement again on every execution if its LIMIT is a parameter.
 ROW_LIMIT = bindparam("row_limit", type_=Integer, literal_execute=True)
 
@@ -23,7 +26,7 @@ class RowPage(TypedDict):
 def paginate_descending(statement: AnySelect, sort_key: SQLColumnExpression[int]) -> AnySelect:
     return (
         statement.add_columns(sort_key.label("sort_key"))
-        .where(sort_key < bindparam("cursor", MAX_BIGINT, BigInteger))
+        .where(sort_key < DESCENDING_CURSOR)
         .order_by(sort_key.desc())
         .limit(ROW_LIMIT)
     )
@@ -32,7 +35,7 @@ def paginate_descending(statement: AnySelect, sort_key: SQLColumnExpression[int]
 def paginate_ascending(statement: AnySelect, sort_key: SQLColumnExpression[int]) -> AnySelect:
     return (
         statement.add_columns(sort_key.label("sort_key"))
-        .where(sort_key > bindparam("cursor", 0, BigInteger))
+        .where(sort_key > ASCENDING_CURSOR)
         .order_by(sort_key)
         .limit(ROW_LIMIT)
     )

@@ -10,6 +10,7 @@ from wareboard.schemas.accounts import Profile
 from wareboard.schemas.base import NO_NUL, Page, PageQuery, Schema
 
 ShortText = Annotated[str, Field(max_length=300), NO_NUL]
+StageFilter = Stage | Literal["in_progress"]
 
 
 class Atmosphere(StrEnum):
@@ -100,7 +101,7 @@ class NewPost(Schema):
 class PostQuery(PageQuery):
     saved: bool = Field(default=False, description="Only the caller's saves, latest save first.")
     author_id: UUID | None = None
-    stage: Stage | Literal["in_progress"] | None = Field(
+    stage: StageFilter | None = Field(
         default=None, description="`in_progress` selects every stage except `finished`."
     )
     search: ShortText | None = Field(
