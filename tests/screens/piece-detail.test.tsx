@@ -1,0 +1,147 @@
+import { screen } from 'expo-router/testing-library';
+
+import { getPieceDetail } from '@/lib/pieces/detail/piece-detail';
+import { pressButton, pressControl, typeText } from '@tests/support/interactions';
+import {
+  choosePieceAction,
+  findStageChip,
+  openNewPiece,
+  openPiece,
+} from '@tests/support/open-piece-detail';
+import { createTestApp, renderApp } from '@tests/support/render-app';
+import { createTestMedia } from '@tests/support/test-media';
+import { createTestBatch, getStageFields } from '@tests/support/test-piece-detail';
+import { createTestPiece } from '@tests/support/test-records';
+
+const findSelectedTab = (name) => screen.findByRole('tab', { name, selected: true });
+
+describe('Piece Detail', () => {
+  it('opens on the tab of the current stage', async () => {
+    await openNewPiece({ stage: 'bisque' });
+
+    expect(await findSelectedTab('Bisque Fired')).toBeVisible();
+  });
+
+  it('shows the form, the clay and the position in the batch', async () => {
+    const app = await createTestApp();
+    const [, piece] = await createTestBatch(app.database, [
+      {},
+      { form: 'Mug', clayBodyText: 'Buff' },
+    ]);
+
+    await openPiece(app, piece);
+
+    expect(screen.getByText('Mug · Buff · 2 of 2')).toBeVisible();
+  });
+
+  it('explains a link to a piece that does not exist', async () => {
+    await renderApp(await createTestApp(), '/pieces/missing');
+
+    expect(await screen.findByText('This piece isn’t here')).toBeVisible();
+  });
+});
+
+describe('Advance', () => {
+  it('selects the tab of the next stage', async () => {
+    await openNewPiece();
+
+    await pressButton('Advance to next stage');
+
+    expect(await findSelectedTab('Trimmed')).toBeVisible();
+  });
+
+  it('keeps what was typed since when it is undone', async () => {
+    const { database, piece } = await openNewPiece();
+    await pressButton('Advance to next stage');
+    await typeText('Weight', '380');
+
+    await pressButton('Undo');
+
+    await findStageChip('Formed · In progress');
+    expect(await getStageFields(database, piece.id, 'trimmed')).toMatchObject({
+      weightG: 380,
+      date: null,
+    });
+  });
+
+  it('disables the button that replaces it at Finished during a double tap', async () => {
+    await openNewPiece({ stage: 'glazed' });
+
+    await pressButton('Advance to next stage');
+
+    expect(await screen.findByRole('button', { name: 'Share to Feed' })).toBeDisabled();
+  });
+});
+
+describe('the stage menu', () => {
+  it('moves the piece to any stage', async () => {
+    await openNewPiece({ stage: 'finished' });
+
+    await pressButton('Stage: Finished · Completed');
+    await pressControl('radio', 'Trimmed');
+
+    expect(await findStageChip('Trimmed · In progress')).toBeVisible();
+  });
+});
+
+describe('the overflow menu', () => {
+  it('abandons the piece, which removes Advance', async () => {
+    await openNewPiece();
+
+    await choosePieceAction('Mark as abandoned');
+
+    await findStageChip('Formed · Abandoned');
+    expect(screen.queryByRole('button', { name: 'Advance to next stage' })).toBeNull();
+  });
+
+  it('resumes an abandoned piece', async () => {
+    await openNewPiece({ stage: 'finished', status: 'abandoned' });
+
+    await choosePieceAction('Resume this piece');
+
+    expect(await findStageChip('Finished · Completed')).toBeVisible();
+  });
+
+  it('makes another piece with a value that is still being typed', async () => {
+    await openNewPiece({ form: 'Mug' });
+    await typeText('Wet weight', '450');
+
+    await choosePieceAction('Make another');
+
+    await screen.findByRole('heading', { name: 'Mug #2' });
+    expect(screen.getByLabelText('Wet weight')).toHaveDisplayValue('450');
+  });
+
+  it('deletes the piece and returns to the Notebook', async () => {
+    const { database, piece } = await openNewPiece();
+
+    await choosePieceAction('Delete piece');
+    await pressButton('Delete');
+
+    await screen.findByText('No pieces yet');
+    expect(await getPieceDetail(database, piece.id)).toBeNull();
+  });
+});
+
+describe('Summary', () => {
+  it('opens the tab of a timeline entry', async () => {
+    await openNewPiece();
+    await pressControl('tab', 'Summary');
+
+    await pressButton('Glazed');
+
+    expect(await findSelectedTab('Glazed')).toBeVisible();
+  });
+
+  it('groups the media in stage order', async () => {
+    const app = await createTestApp();
+    const piece = await createTestPiece(app.database);
+    for (const stage of ['finished', 'formed']) await createTestMedia(app, piece.id, { stage });
+    await openPiece(app, piece);
+
+    await pressControl('tab', 'Summary');
+
+    const headings = await screen.findAllByRole('heading', { name: /^(Formed|Trimmed|Finished)$/ });
+    expect(headings.map((heading) => heading.props.children)).toEqual(['Formed', 'Finished']);
+  });
+});
