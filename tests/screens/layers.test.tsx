@@ -37,7 +37,7 @@ describe('the layer list', () => {
     expect(await getLayerNames(database, piece.id)).toEqual(['Resist', 'Clear', 'White slip']);
   });
 
-  it('keeps the order after a cancelled drag', async () => {
+  it('keeps the order after a canceled drag', async () => {
     await dragLayer(layers[0], 1000, State.CANCELLED);
 
     expect(await getLayerNames(database, piece.id)).toEqual(['White slip', 'Resist', 'Clear']);

@@ -1,4 +1,6 @@
 import { screen } from 'expo-router/testing-library';
+import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getPieceDetail } from '@/lib/pieces/detail/piece-detail';
 import { pressButton, pressControl, typeText } from '@tests/support/interactions';
@@ -32,6 +34,20 @@ describe('Piece Detail', () => {
     await openPiece(app, piece);
 
     expect(screen.getByText('Mug · Buff · 2 of 2')).toBeVisible();
+  });
+
+  it('offers a button that closes an open keyboard', async () => {
+    const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+    await useKeyboardState.withImplementation(
+      (selectState) => selectState({ isVisible: true }),
+      async () => {
+        await openNewPiece();
+        dismissSpy.mockClear();
+        await pressButton('Done typing');
+      },
+    );
+
+    expect(dismissSpy).toHaveBeenCalledTimes(1);
   });
 
   it('explains a link to a piece that does not exist', async () => {

@@ -47,7 +47,10 @@ export function MaterialDetail({ material }: { material: Material }): ReactNode 
 }
 
 function MeasuredShrinkage({ material }: { material: Material }): ReactNode {
-  const { data: shrinkage } = useClayShrinkage(getMaterialName(material));
+  const { data: shrinkage } = useClayShrinkage({
+    clayBodyId: material.id,
+    clayName: getMaterialName(material),
+  });
   if (shrinkage) {
     const { fraction, pieceCount } = shrinkage;
     const message = `Shrinks ${formatShrinkage(fraction)} from wet to finished, measured on ${formatCount(pieceCount, 'piece')}.`;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 
 import { TextField } from '@/components/ui/text-field';
+import type { LengthUnit, WeightUnit } from '@/lib/domain/units';
 import {
   formatGramAmount,
   formatLengthAmount,
@@ -15,7 +16,6 @@ import {
 } from '@/lib/measurements/parse-measurement';
 import { useAutosaveInput } from '@/lib/pieces/stage-records/use-autosave-input';
 import { useSettings } from '@/lib/settings/use-settings';
-import type { LengthUnit, WeightUnit } from '@/lib/domain/units';
 
 const METRIC_KEYBOARD: TextInputProps = { keyboardType: 'decimal-pad' };
 

@@ -4,6 +4,8 @@ import { createMeasuredPiece } from '@tests/support/test-piece-detail';
 
 import { getClayShrinkage } from './clay-shrinkage';
 
+const TYPED_CLAY = { clayBodyId: null, clayName: 'stoneware ' };
+
 describe('getClayShrinkage', () => {
   it.each([
     [[50, 91, 88], 0.12],
@@ -12,7 +14,7 @@ describe('getClayShrinkage', () => {
     const database = await createTestDatabase();
     for (const heightMm of finishedHeightsMm) await createMeasuredPiece(database, heightMm);
 
-    expect(await getClayShrinkage(database, 'Stoneware')).toEqual({
+    expect(await getClayShrinkage(database, TYPED_CLAY)).toEqual({
       fraction: expect.closeTo(expectedFraction, 6),
       pieceCount: finishedHeightsMm.length,
     });
@@ -24,7 +26,42 @@ describe('getClayShrinkage', () => {
     await createMeasuredPiece(database, 88, { clayBodyId: clay.id, clayBodyText: null });
     await createMeasuredPiece(database, 88, { clayBodyText: 'STONEWARE' });
 
-    expect(await getClayShrinkage(database, 'stoneware ')).toMatchObject({ pieceCount: 2 });
+    expect(await getClayShrinkage(database, TYPED_CLAY)).toMatchObject({ pieceCount: 2 });
+  });
+
+  it('counts a typed brand and product toward the picked clay', async () => {
+    const database = await createTestDatabase();
+    const { id } = await createTestMaterial(database, {
+      brand: 'North',
+      product: 'Buff',
+      type: 'clay',
+    });
+    await createMeasuredPiece(database, 88, { clayBodyText: 'North Buff' });
+
+    expect(await getClayShrinkage(database, { clayBodyId: id, clayName: 'Buff' })).toMatchObject({
+      pieceCount: 1,
+    });
+  });
+
+  it('separates two picked clays that share a name', async () => {
+    const database = await createTestDatabase();
+    const clay = await createTestMaterial(database, {
+      brand: 'North',
+      product: 'Buff',
+      type: 'clay',
+    });
+    const otherClay = await createTestMaterial(database, {
+      brand: 'South',
+      product: 'Buff',
+      type: 'clay',
+    });
+    await createMeasuredPiece(database, 88, { clayBodyId: clay.id });
+    await createMeasuredPiece(database, 80, { clayBodyId: otherClay.id });
+
+    expect(await getClayShrinkage(database, { clayBodyId: clay.id, clayName: 'Buff' })).toEqual({
+      fraction: expect.closeTo(0.12, 6),
+      pieceCount: 1,
+    });
   });
 
   it.each([
@@ -37,6 +74,6 @@ describe('getClayShrinkage', () => {
     const database = await createTestDatabase();
     await createMeasuredPiece(database, finishedHeightMm, fields);
 
-    expect(await getClayShrinkage(database, 'Stoneware')).toBeNull();
+    expect(await getClayShrinkage(database, TYPED_CLAY)).toBeNull();
   });
 });

@@ -27,45 +27,41 @@ export function BatchCopyButton<Change>({
 }: BatchCopyButtonProps<Change>): ReactNode {
   const undoMutation = useNotebookMutation(undoCopy);
   const copyMutation = useNotebookMutation(copyValues, (result) => {
-    if (result.status === 'conflict') requestConflictPolicy(result);
-    else reportChanges(result.changes);
+    if (result.status === 'copied')
+      showCopyToast(result.changes.length, () => undoMutation.mutate(result.changes));
   });
 
-  function requestConflictPolicy(conflict: BatchConflict): void {
-    showChoiceDialog({
-      title: 'Replace what’s already there?',
-      message: describeConflict(conflict),
-      choices: [
-        {
-          label: 'Fill in blanks only',
-          variant: 'tonal',
-          onPress: () => copyMutation.mutate('skip'),
-        },
-        {
-          label: 'Replace',
-          variant: 'destructive',
-          onPress: () => copyMutation.mutate('overwrite'),
-        },
-      ],
-    });
-  }
-
-  function reportChanges(changes: Change[]): void {
-    if (changes.length === 0)
-      return showToast({ message: 'Nothing to change in the rest of this batch' });
-    showToast({
-      message: `Applied to ${formatCount(changes.length, 'other piece')}`,
-      action: { label: 'Undo', onPress: () => undoMutation.mutate(changes) },
+  function startCopy(): void {
+    copyMutation.mutate('abort', {
+      onSuccess: (result) => {
+        if (result.status === 'conflict') showConflictDialog(result, copyMutation.mutate);
+      },
     });
   }
 
   return (
-    <Button
-      variant="text"
-      icon="copy-outline"
-      label={label}
-      disabled={copyMutation.isPending}
-      onPress={() => copyMutation.mutate('abort')}
-    />
+    <Button variant="text" label={label} disabled={copyMutation.isPending} onPress={startCopy} />
   );
+}
+
+function showConflictDialog(
+  conflict: BatchConflict,
+  onChoose: (policy: ConflictPolicy) => void,
+): void {
+  showChoiceDialog({
+    title: 'Replace what’s already there?',
+    message: describeConflict(conflict),
+    choices: [
+      { label: 'Fill in blanks only', variant: 'tonal', onPress: () => onChoose('skip') },
+      { label: 'Replace', variant: 'destructive', onPress: () => onChoose('overwrite') },
+    ],
+  });
+}
+
+function showCopyToast(pieceCount: number, onUndo: () => void): void {
+  if (pieceCount === 0) return showToast({ message: 'Nothing to change in this batch' });
+  showToast({
+    message: `Applied to ${formatCount(pieceCount, 'other piece')}`,
+    action: { label: 'Undo', onPress: onUndo },
+  });
 }

@@ -31,6 +31,7 @@ export function PieceDetailScreen({ detail }: { detail: PieceDetail }): ReactNod
       <FormedTab
         {...tabProps}
         fields={stages.formed}
+        clayBodyId={piece.clayBodyId}
         clayName={detail.clayName}
         isInProgress={piece.status === 'in_progress'}
       />

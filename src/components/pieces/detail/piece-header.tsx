@@ -27,7 +27,6 @@ export function PieceHeader({ detail }: { detail: PieceDetail }): ReactNode {
     piece.form,
     detail.clayName,
     batch && `${batch.position} of ${batch.pieceCount}`,
-    detail.folderName,
   ]);
 
   return (

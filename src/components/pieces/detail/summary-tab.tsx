@@ -2,10 +2,10 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MediaGrid } from '@/components/media/media-grid';
+import { QueryView } from '@/components/ui/query-states';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
-import { QueryView } from '@/components/ui/query-states';
 import { groupByKey } from '@/lib/collections/arrays';
 import { STAGE_LABELS } from '@/lib/domain/stages';
 import { useOwnerMedia } from '@/lib/media/use-media';

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
-  clamp,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -45,6 +44,8 @@ export function SortableRow({
   const { surface, primaryContainer } = useColors();
   // Null unless this row is being dragged.
   const dragY = useSharedValue<number | null>(null);
+  // The handle follows the finger, so the release that ends a drag could count as a press.
+  const hasDragged = useSharedValue(false);
 
   function setDisplayIndex(displayIndex: number): void {
     'worklet';
@@ -57,9 +58,11 @@ export function SortableRow({
   const dragGesture = Gesture.Pan()
     .withTestId(`drag-${id}`)
     .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onBegin(() => hasDragged.set(false))
+    .onStart(() => hasDragged.set(true))
     .onUpdate(({ translationY }) => {
       const maxY = (orderedIds.get().length - 1) * rowHeight;
-      const y = clamp(index * rowHeight + translationY, 0, maxY);
+      const y = Math.max(0, Math.min(index * rowHeight + translationY, maxY));
       dragY.set(y);
       setDisplayIndex(Math.round(y / rowHeight));
     })
@@ -89,7 +92,7 @@ export function SortableRow({
             icon="reorder-two-outline"
             color="textSecondary"
             label={handleLabel}
-            onPress={onHandlePress}
+            onPress={() => !hasDragged.get() && onHandlePress()}
           />
         </View>
       </GestureDetector>

@@ -12,6 +12,7 @@ import { FORMING_METHOD_LABELS, FORMING_METHODS } from '@/lib/domain/techniques'
 import type { Size } from '@/lib/measurements/format-measurement';
 import { useStageWriter } from '@/lib/pieces/stage-records/use-stage-records';
 import { useSettings } from '@/lib/settings/use-settings';
+import type { ClayReference } from '@/lib/shrinkage/clay-shrinkage';
 import { describePrediction } from '@/lib/shrinkage/describe-shrinkage';
 import { useClayShrinkage } from '@/lib/shrinkage/use-clay-shrinkage';
 
@@ -26,6 +27,7 @@ import {
 const METHOD_OPTIONS = buildOptions(FORMING_METHODS, FORMING_METHOD_LABELS);
 
 interface FormedTabProps extends StageTabProps<'formed'> {
+  clayBodyId: string | null;
   clayName: string | null;
   isInProgress: boolean;
 }
@@ -34,6 +36,7 @@ export const FormedTab = memo(function FormedTab({
   pieceId,
   isInBatch,
   fields,
+  clayBodyId,
   clayName,
   isInProgress,
 }: FormedTabProps): ReactNode {
@@ -56,7 +59,9 @@ export const FormedTab = memo(function FormedTab({
         value={fields.wetWeightG}
         onSave={(wetWeightG) => saveInput({ wetWeightG })}
       />
-      {isInProgress && clayName !== null && <SizePrediction clayName={clayName} size={fields} />}
+      {isInProgress && clayName !== null && (
+        <SizePrediction clay={{ clayBodyId, clayName }} size={fields} />
+      )}
       <Field label="Clay body">
         <FieldButton
           label="Clay body"
@@ -76,14 +81,14 @@ export const FormedTab = memo(function FormedTab({
   );
 });
 
-function SizePrediction({ clayName, size }: { clayName: string; size: Size }): ReactNode {
+function SizePrediction({ clay, size }: { clay: ClayReference; size: Size }): ReactNode {
   const { lengthUnit } = useSettings();
-  const { data: shrinkage } = useClayShrinkage(clayName);
+  const { data: shrinkage } = useClayShrinkage(clay);
   if (!shrinkage) return null;
   return (
     <Banner
       icon="resize-outline"
-      message={describePrediction(clayName, shrinkage, size, lengthUnit)}
+      message={describePrediction(clay.clayName, shrinkage, size, lengthUnit)}
     />
   );
 }

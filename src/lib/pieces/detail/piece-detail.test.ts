@@ -21,7 +21,6 @@ describe('getPieceDetail', () => {
     expect(await getPieceDetail(database, piece.id)).toEqual({
       piece,
       clayName: null,
-      folderName: null,
       cover: null,
       batch: null,
       stages: EMPTY_STAGE_FIELDS,

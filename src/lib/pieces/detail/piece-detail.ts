@@ -2,7 +2,6 @@ import { eq } from 'drizzle-orm';
 
 import type { Database, Executor } from '@/lib/database/database';
 import {
-  folders,
   media,
   pieceIndex,
   pieces,
@@ -27,7 +26,6 @@ export interface PieceDetail {
   piece: Piece;
   /** The name of the clay body, picked or typed. */
   clayName: string | null;
-  folderName: string | null;
   cover: Media | null;
   /** Null if no other piece shares the batch. */
   batch: BatchMembership | null;
@@ -40,15 +38,9 @@ export interface PieceDetail {
 export function getPieceDetail(database: Database, pieceId: string): Promise<PieceDetail | null> {
   return database.runQuery(async (executor) => {
     const [row] = await executor
-      .select({
-        piece: pieces,
-        clayName: pieceIndex.clayName,
-        folderName: folders.name,
-        cover: media,
-      })
+      .select({ piece: pieces, clayName: pieceIndex.clayName, cover: media })
       .from(pieces)
       .leftJoin(pieceIndex, eq(pieceIndex.pieceId, pieces.id))
-      .leftJoin(folders, eq(folders.id, pieces.folderId))
       .leftJoin(media, eq(media.id, effectiveCoverId))
       .where(eq(pieces.id, pieceId));
     if (!row) return null;
