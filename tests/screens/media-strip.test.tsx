@@ -46,6 +46,7 @@ describe('Media strip', () => {
   });
 
   it('explains why a long video was refused', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     app.mediaPicker.pickMedia.mockResolvedValue([await createVideoSource(app.fileStore, 95)]);
     await renderPiece();
 

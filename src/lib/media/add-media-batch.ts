@@ -15,8 +15,15 @@ export async function addMediaBatch(
   { target, sources }: MediaBatch,
 ): Promise<void> {
   const errors: unknown[] = [];
+  let { owner } = target;
   for (const source of sources) {
-    await addMedia(notebook, target, source).catch((error) => errors.push(error));
+    try {
+      await addMedia(notebook, { ...target, owner }, source);
+      // The row exists now. If Discard deletes it, the remaining sources must not insert it again.
+      owner = { ...owner, isNew: false };
+    } catch (error) {
+      errors.push(error);
+    }
   }
   if (errors.length === 0) return;
 

@@ -134,6 +134,20 @@ describe('addMedia', () => {
 });
 
 describe('addMediaBatch', () => {
+  it('does not recreate a new record that is discarded during the batch', async () => {
+    const { database, fileStore, resizePhoto } = notebook;
+    const owner = { type: 'material', id: 'new', isNew: true };
+    const sources = [await createPhotoSource(fileStore), await createVideoSource(fileStore)];
+    notebook.extractVideoFrame.mockImplementation(async (uri, maxEdgePx) => {
+      await database.runTransaction((transaction) => transaction.delete(materials));
+      return resizePhoto(uri, maxEdgePx);
+    });
+
+    await expect(addMediaBatch(notebook, { target: { owner }, sources })).rejects.toThrow('1 of 2');
+
+    expect(await selectRows(materials)).toEqual([]);
+  });
+
   it('adds the other sources and reports the one that is refused', async () => {
     const { fileStore } = notebook;
     const sources = [await createVideoSource(fileStore, 90), await createPhotoSource(fileStore)];
