@@ -46,5 +46,5 @@ export default function LibraryRoute(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sections: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  sections: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

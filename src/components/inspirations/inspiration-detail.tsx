@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 
 import { RecordActions } from '@/components/library/record-actions';
 import { MediaStrip } from '@/components/media/media-strip';
-import { MediaTile } from '@/components/media/media-tile';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
@@ -11,8 +10,9 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import type { Inspiration } from '@/lib/database/schema';
 import { formatShortDate, toCalendarDate } from '@/lib/dates/calendar-date';
-import { openMediaViewer } from '@/lib/media/media-routes';
 import { useOwnerMedia } from '@/lib/media/use-media';
+
+import { FeaturedPhoto } from './featured-photo';
 
 /** A text of up to this length is set as a title. */
 const MAX_SHORT_TEXT_LENGTH = 140;
@@ -25,14 +25,7 @@ export function InspirationDetail({ inspiration }: { inspiration: Inspiration })
       header={<ScreenHeader title="Idea" actions={<RecordActions kind="inspiration" id={id} />} />}
     >
       <ScreenScrollView>
-        {newestPhoto && (
-          <MediaTile
-            media={newestPhoto}
-            label="View photo"
-            size="100%"
-            onPress={() => openMediaViewer(newestPhoto)}
-          />
-        )}
+        {newestPhoto && <FeaturedPhoto photo={newestPhoto} />}
         {text !== null && (
           <Text
             selectable

@@ -51,6 +51,16 @@ export function LibraryPickerField({
     onPick(choice);
   }
 
+  // While a name is typed, this chip moves to the end to leave room for the completions.
+  const libraryChip = (
+    <Chip
+      icon="flask-outline"
+      label="Library"
+      aria-label="Choose from library"
+      onPress={() => setIsSheetOpen(true)}
+    />
+  );
+
   return (
     <View style={styles.container}>
       <TextField
@@ -64,12 +74,7 @@ export function LibraryPickerField({
         onChangeText={onType}
       />
       <ChipRow>
-        <Chip
-          icon="flask-outline"
-          label="Library"
-          aria-label="Choose from library"
-          onPress={() => setIsSheetOpen(true)}
-        />
+        {typedName === '' && libraryChip}
         {typedName !== '' && suggestions.isNewName && (
           <Chip
             icon="add"
@@ -87,6 +92,7 @@ export function LibraryPickerField({
             onPress={() => (choice ? pickChoice(choice) : onType(name))}
           />
         ))}
+        {typedName !== '' && libraryChip}
       </ChipRow>
       {isSheetOpen && (
         <LibraryPickerSheet

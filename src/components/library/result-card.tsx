@@ -20,7 +20,7 @@ export function ResultCard({ result }: { result: PieceResult }): ReactNode {
   const progressText = joinDetails([
     status === 'abandoned' ? PIECE_STATUS_LABELS.abandoned : STAGE_LABELS[stage],
     stageDate && formatCalendarDate(stageDate),
-    `#${pieceNumber}`,
+    result.title !== null && `#${pieceNumber}`,
   ]);
   const thumbnail = coverFileName ? (
     <MediaThumbnail media={{ fileName: coverFileName, kind: 'photo' }} size={PHOTO_SIZE} />

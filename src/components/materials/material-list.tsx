@@ -67,7 +67,7 @@ function NoMaterials(): ReactNode {
         </LibraryIllustration>
       }
       title="No materials yet"
-      message="Add your clays and glazes, and see how each one turned out the last time you used it."
+      message="Add your clays and glazes, and see how each one turned out last time."
     >
       <Button icon="add" label="New Material" onPress={() => router.navigate('/materials/new')} />
     </EmptyState>

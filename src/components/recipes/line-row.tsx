@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 
 import { useInputStyles } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
@@ -14,6 +14,8 @@ import { RECIPE_UNIT_SYMBOLS } from '@/lib/recipes/recipe-fields';
 import type { LineListName, RecipeForm } from '@/lib/recipes/recipe-form';
 import { useRecentIngredients } from '@/lib/recipes/use-recipes';
 
+const AMOUNT_WIDTH = 64;
+
 interface LineRowProps {
   form: RecipeForm;
   listName: LineListName;
@@ -24,6 +26,7 @@ interface LineRowProps {
 /** One ingredient with its amount. Earlier ingredients are suggested while its name has the focus. */
 export function LineRow({ form, listName, index, onRemove }: LineRowProps): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { control } = form;
   const path = `${listName}.${index}` as const;
   const [baseUnit, ingredient = '', lineUnit] = useWatch({
@@ -67,7 +70,7 @@ export function LineRow({ form, listName, index, onRemove }: LineRowProps): Reac
             aria-label={`${label} amount`}
             placeholder="0"
             inputMode="decimal"
-            style={styles.amount}
+            style={[styles.amount, { width: AMOUNT_WIDTH * fontScale }]}
           />
           {canSwitchUnit ? (
             <Touchable
@@ -142,7 +145,7 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
   },
   amountBox: {
     flexDirection: 'row',
@@ -152,7 +155,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surfaceVariant,
   },
   invalidAmountBox: { boxShadow: `0 0 0 2px ${colors.error}` },
-  amount: { flex: undefined, width: 64, textAlign: 'right' },
+  amount: { flex: undefined, textAlign: 'right' },
   unit: { minWidth: 28, paddingLeft: spacing.xs, paddingRight: spacing.sm },
   unitButton: {
     minWidth: MIN_TOUCH_SIZE,

@@ -39,8 +39,15 @@ export function listInspirations(
         photoFileName: selectNewestPhoto(inspirations.id),
       })
       .from(inspirations)
-      .innerJoin(libraryIndex, isIndexRowOf('inspiration'))
-      .where(and(hasTag, containsEveryWord(libraryIndex.searchText, search)))
+      // A cross join fixes the join order, so that SQLite stops after one page.
+      .crossJoin(libraryIndex)
+      .where(
+        and(
+          isIndexRowOf('inspiration'),
+          hasTag,
+          containsEveryWord(libraryIndex.searchText, search),
+        ),
+      )
       .orderBy(desc(inspirations.createdAt), desc(inspirations.id));
     return readOffsetPage(query, cursor);
   });

@@ -30,7 +30,7 @@ export async function readNameKeys(executor: Executor, id: string): Promise<Name
   return { clay: await readRoleKeys('clay'), layer: await readRoleKeys('layer') };
 }
 
-/** A subquery for the distinct ids of the pieces that use `reference`, picked or typed. */
+/** A subquery for the ids of the pieces that use `reference`, picked or typed. An id can repeat. */
 export function selectUsingPieceIds(reference: LibraryReference, nameKeys: NameKeys): SQL {
   const builder = new QueryBuilder();
   const pickedLayers = builder
@@ -52,15 +52,24 @@ export function selectUsingPieceIds(reference: LibraryReference, nameKeys: NameK
     .from(pieces)
     .where(eq(pieces.clayBodyId, reference.id));
   const typedClays = builder
-    .select({ id: pieceIndex.pieceId })
+    .select({ id: pieces.id })
     .from(pieceIndex)
-    .where(inArray(pieceIndex.clayKey, nameKeys.clay))
-    .intersect(builder.select({ id: pieces.id }).from(pieces).where(isNull(pieces.clayBodyId)));
-  return sql`${typedClays.union(pickedClays).union(typedLayers).union(pickedLayers)}`;
+    // A cross join fixes the join order, so that SQLite starts from the key.
+    .crossJoin(pieces)
+    .where(
+      and(
+        inArray(pieceIndex.clayKey, nameKeys.clay),
+        eq(pieces.id, pieceIndex.pieceId),
+        isNull(pieces.clayBodyId),
+      ),
+    );
+  // `union` would sort each part, and SQLite then prefers a table scan to the key's index.
+  return sql`${pickedClays.unionAll(typedClays).unionAll(pickedLayers).unionAll(typedLayers)}`;
 }
 
 export function countUsingPieces(database: Database, reference: LibraryReference): Promise<number> {
-  return database.runQuery(async (executor) =>
-    executor.$count(selectUsingPieceIds(reference, await readNameKeys(executor, reference.id))),
-  );
+  return database.runQuery(async (executor) => {
+    const pieceIds = selectUsingPieceIds(reference, await readNameKeys(executor, reference.id));
+    return executor.$count(pieces, inArray(pieces.id, pieceIds));
+  });
 }

@@ -1,4 +1,5 @@
 import type { RecipeLine } from '@/lib/database/schema';
+import type { ConeRange } from '@/lib/domain/cone-range';
 import { UserError } from '@/lib/errors/user-error';
 import { MAX_RECIPE_TEXT_LENGTH } from '@/lib/library/limits';
 import { formatCount } from '@/lib/text/format-text';
@@ -13,14 +14,19 @@ import { resolveBaseUnit, toRecipeLine } from './text/resolve-units';
 import { toSourceLine, toSourceLines } from './text/source-lines';
 import { isKnownMaterial, isPlausibleIngredient } from './text/vocabulary';
 
-export const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/g;
-
+const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 const NOTES_HEADING = /^[#* ]*(?:notes?|comments?)\**(?::\**|\s*$)/i;
 
 export interface RecipeTextAnalysis {
   recipe: RecipeFields;
   /** The lines in the notes that resemble an ingredient or a total, for the user to check. */
   doubtfulLines: string[];
+}
+
+interface Reading<Value> {
+  value: Value;
+  /** The lines that `value` represents completely, so that the notes can omit them. */
+  sources: ClassifiedLine[];
 }
 
 /** Reads a pasted recipe. Text that it cannot read is returned in `notes`. */
@@ -32,40 +38,49 @@ export function analyzeRecipeText(text: string): RecipeTextAnalysis {
   assertLengthAllowed(text);
   const { bodyLines, notesLines } = splitNotesSection(text.split(LINE_BREAK));
   const lines = classifyLines(toSourceLines(bodyLines));
-  const readLines = new Set<ClassifiedLine>();
-
   const title = readTitle(lines);
+  const otherLines = lines.filter((line) => line !== title?.line);
+  const cones = readConeRange(otherLines, title?.coneRange ?? null);
+  const ingredients = readIngredients(otherLines);
+
+  const readLines = new Set([...cones.sources, ...ingredients.sources]);
   if (title && !title.hasOtherText) readLines.add(title.line);
+  const unreadText = lines
+    .flatMap((line) => (readLines.has(line) ? getRemark(line) : getNote(line)))
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n');
+  const notes = trimToNull(`${unreadText.trim()}\n${notesLines.join('\n').trim()}`);
+  return {
+    recipe: { name: title?.name ?? null, ...cones.value, lines: ingredients.value, notes },
+    doubtfulLines: otherLines
+      .filter((line) => !readLines.has(line) && isDoubtful(line))
+      .map(getNote),
+  };
+}
 
-  const coneLine = lines.find(({ kind }) => kind === 'cone');
-  const conePhrase = coneLine && findConePhrase(coneLine.content);
-  if (conePhrase && isConeLabel(`${conePhrase.textBefore} ${conePhrase.textAfter}`))
-    readLines.add(coneLine);
-  const { minCone = null, maxCone = null } = conePhrase ?? title?.coneRange ?? {};
+/** The range in the title takes precedence, and a cone line that differs from it stays unread. */
+function readConeRange(lines: ClassifiedLine[], titleRange: ConeRange | null): Reading<ConeRange> {
+  const line = lines.find(({ kind }) => kind === 'cone');
+  const phrase = line && findConePhrase(line.content);
+  const { minCone = null, maxCone = null } = titleRange ?? phrase ?? {};
+  const isLineRead =
+    phrase?.minCone === minCone &&
+    phrase.maxCone === maxCone &&
+    isConeLabel(`${phrase.textBefore} ${phrase.textAfter}`);
+  return { value: { minCone, maxCone }, sources: line && isLineRead ? [line] : [] };
+}
 
-  const { rows, structureLines } = readSections(lines.filter((line) => line !== title?.line));
-  structureLines.forEach((line) => readLines.add(line));
+function readIngredients(lines: ClassifiedLine[]): Reading<RecipeLine[]> {
+  const { rows, structureLines } = readSections(lines);
   const baseUnit = resolveBaseUnit(rows);
-  const recipeLines: RecipeLine[] = [];
+  const reading: Reading<RecipeLine[]> = { value: [], sources: structureLines };
   for (const row of rows) {
     const recipeLine = toRecipeLine(row, baseUnit);
     if (!recipeLine) continue;
-    recipeLines.push(recipeLine);
-    readLines.add(row.line);
+    reading.value.push(recipeLine);
+    reading.sources.push(row.line);
   }
-
-  const unreadText = lines
-    .flatMap((line) => (readLines.has(line) ? getRemark(line) : getNote(line)))
-    .join('\n');
-  const notes = trimToNull(
-    [unreadText.replace(/\n{3,}/g, '\n\n').trim(), notesLines.join('\n').trim()].join('\n'),
-  );
-  return {
-    recipe: { name: title?.name ?? null, minCone, maxCone, lines: recipeLines, notes },
-    doubtfulLines: lines
-      .filter((line) => !readLines.has(line) && line !== title?.line && isDoubtful(line))
-      .map(getNote),
-  };
+  return reading;
 }
 
 function assertLengthAllowed({ length }: string): void {

@@ -3,7 +3,13 @@ import { MAX_NAME_LENGTH } from '@/lib/library/limits';
 import { findConePhrase, isFiringDescription } from './cone-text';
 import type { SourceLine } from './source-lines';
 import { detectSpacedLayout, readSpacedRow, type SpacedLayout } from './spaced-row';
-import { readTableHeader, readTableRow, type TableHeader, type WrittenRow } from './table-row';
+import {
+  detectBatchColumn,
+  readTableHeader,
+  readTableRow,
+  type TableHeader,
+  type WrittenRow,
+} from './table-row';
 import { isPlausibleIngredient } from './vocabulary';
 import { readAmount } from './written-amount';
 
@@ -17,13 +23,18 @@ type LineRole =
 
 export type ClassifiedLine = SourceLine & LineRole;
 
+interface Layout extends SpacedLayout {
+  hasBatchColumn: boolean;
+}
+
 const BASE_HEADING =
   /^(?:ingredients?|(?:raw )?materials|recipe|base(?: glaze| recipe| ingredients)?)$/i;
 const ADDITIVE_HEADING =
-  /^(?:(?:(?:also|and|then) )?add|plus|(?:(?:additives?|additions?|additional(?: ingredients| materials)?|add[- ]?(?:ins|ons)|extras|colou?rants?|opacifiers?|oxides|stains)(?:,? and | ?[&/,] ?)?)+)$/i;
+  /^(?:(?:(?:also|and|then) )?add(?:ed)?|plus|optional|(?:(?:additives?|additions?|additional(?: ingredients| materials)?|add[- ]?(?:ins|ons)|extras|colou?rants?|opacifiers?|oxides|stains)(?:,? and | ?[&/,] ?)?)+)$/i;
 const TOTAL_LABEL =
-  /^(?:(?:base|batch|grand|recipe|sub)[- ]?)?totals?(?: (?:base|batch|recipe|weight|amount|with additives))*$|^sum$/i;
+  /^(?:(?:base|batch|grand|recipe|sub)[- ]?)?totals?(?: (?:base|batch|recipe|weight|amount|with additives))*$|^(?:sum|summe|gesamt|totale|totaal)$/i;
 const NUMBERS_WITH_UNITS = /[\d.,]*\d ?(?:%|(?:grams|k?g|lbs?|parts)\b)?/gi;
+const LABELED_TEXT = /: \p{L}/u;
 const RULE_LINE = /^[\s\-–—_=*|:+,;"]*$/;
 /** The forms in which `formatRecipeText` writes a name that would otherwise be misread. */
 const QUOTED_ROW = /^“(.+)”: ([^”]+)$/;
@@ -31,9 +42,11 @@ export const QUOTED_NAME = /^“(.+)”$/;
 
 export function classifyLines(lines: SourceLine[]): ClassifiedLine[] {
   const roles = lines.map(findFixedRole);
-  const layout = detectSpacedLayout(
-    lines.filter((_, index) => !roles[index]).map((line) => line.content),
-  );
+  const otherLines = lines.filter((_, index) => !roles[index]);
+  const layout: Layout = {
+    ...detectSpacedLayout(otherLines.map((line) => line.content)),
+    hasBatchColumn: detectBatchColumn(otherLines.map((line) => line.cells)),
+  };
   let header: TableHeader = { titles: [], unit: null };
 
   return lines.map((line, index) => {
@@ -57,7 +70,8 @@ export function findFixedRole(line: SourceLine): (LineRole & Partial<SourceLine>
     return { kind: 'row', row: { ingredient, amount }, additiveMarker: null };
 
   if (BASE_HEADING.test(content)) return { kind: 'heading', section: 'base' };
-  if (ADDITIVE_HEADING.test(content)) return { kind: 'heading', section: 'additives' };
+  if (ADDITIVE_HEADING.test(content.replace(/^optional | \(optional\)$/i, '')))
+    return { kind: 'heading', section: 'additives' };
   const label = content.replace(NUMBERS_WITH_UNITS, '').replace(/[()]/g, '').trim();
   if (TOTAL_LABEL.test(label) || readAmount(content)) return { kind: 'total' };
 
@@ -69,12 +83,16 @@ export function findFixedRole(line: SourceLine): (LineRole & Partial<SourceLine>
 }
 
 function readRow(
-  { cells, content }: SourceLine,
+  { text, cells, content }: SourceLine,
   header: TableHeader,
-  layout: SpacedLayout,
+  layout: Layout,
 ): WrittenRow | null {
   const hasAmountCell = cells.some((cell) => readAmount(cell));
-  const row = hasAmountCell ? readTableRow(cells, header.titles) : readSpacedRow(content, layout);
+  // In "Blue: Cobalt 1", the text before the colon is not part of the ingredient.
+  if (!hasAmountCell && LABELED_TEXT.test(text) && cells.length > 1) return null;
+  const row = hasAmountCell
+    ? readTableRow(cells, header.titles, layout.hasBatchColumn)
+    : readSpacedRow(content, layout);
   if (!row || row.ingredient.length > MAX_NAME_LENGTH || !isPlausibleIngredient(row.ingredient))
     return null;
   return { ...row, amount: { ...row.amount, unit: row.amount.unit ?? header.unit } };

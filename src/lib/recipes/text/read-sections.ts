@@ -2,7 +2,7 @@ import { MAX_RECIPE_LINE_COUNT } from '@/lib/library/limits';
 
 import { partitionLines, sumAmounts } from '../recipe-fields';
 import type { ClassifiedLine, Section } from './classify-lines';
-import { isKnownMaterial } from './vocabulary';
+import { findStrayRows } from './stray-rows';
 import { resolveValue, type WrittenAmount, type WrittenUnit } from './written-amount';
 
 /** An ingredient whose amount is still in the unit that the text has. */
@@ -28,6 +28,7 @@ export function readSections(lines: ClassifiedLine[]): Sections {
   const allAmounts = lines
     .flatMap((line) => (line.kind === 'row' ? line.row.amount : []))
     .slice(0, MAX_RECIPE_LINE_COUNT);
+  const strayRows = findStrayRows(lines);
   const rows: SectionRow[] = [];
   const structureLines: ClassifiedLine[] = [];
   let section: Section | 'other' = 'base';
@@ -45,7 +46,7 @@ export function readSections(lines: ClassifiedLine[]): Sections {
       if (section === 'base') section = 'additives';
     } else if (line.kind === 'text' && rows.length > 0) {
       if (startsParagraph || OTHER_HEADING.test(line.text)) section = 'other';
-    } else if (line.kind === 'row' && !isStrayRow(lines, index)) {
+    } else if (line.kind === 'row' && !strayRows.has(line)) {
       if (section === 'base' && line.additiveMarker === 'word') section = 'additives';
       if (section === 'base' && startsParagraph && Math.round(sumAmounts(rows)) === 100)
         section = 'additives';
@@ -59,35 +60,6 @@ export function readSections(lines: ClassifiedLine[]): Sections {
     }
   }
   return { rows, structureLines };
-}
-
-/** Detects text that merely ends in a number, such as "March 2019", outside the ingredient list. */
-function isStrayRow(lines: ClassifiedLine[], index: number): boolean {
-  const line = lines[index];
-  if (line?.kind !== 'row' || line.additiveMarker || isKnownMaterial(line.row.ingredient))
-    return false;
-  const listStart = lines.findIndex(
-    (other) =>
-      other.kind === 'header' ||
-      other.kind === 'heading' ||
-      (other.kind === 'row' && isKnownMaterial(other.row.ingredient)),
-  );
-  const firstListLine = lines[listStart];
-  const hasListHeading =
-    firstListLine?.kind === 'header' ||
-    (firstListLine?.kind === 'heading' && firstListLine.section === 'base');
-  if (hasListHeading && index < listStart) return true;
-  const isDoubleSpaced = !lines.some(
-    (other, otherIndex) => other.kind === 'row' && lines[otherIndex + 1]?.kind === 'row',
-  );
-  const distances = isDoubleSpaced ? [-2, -1, 1, 2] : [-1, 1];
-  const hasListNeighbor = distances
-    .map((distance) => lines[index + distance])
-    .some(
-      (neighbor) =>
-        neighbor?.kind === 'row' || neighbor?.kind === 'heading' || neighbor?.kind === 'header',
-    );
-  return !hasListNeighbor && line.row.amount.unit === null;
 }
 
 function isTotalCorrect(

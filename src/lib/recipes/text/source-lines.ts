@@ -93,10 +93,11 @@ function splitAtLeaders(text: string): string[] {
   return endsWithProductNumber(name) ? [name, ...others] : text.split(LEADER);
 }
 
-/** Splits "Silica 30, Whiting 20" into its ingredients. */
+/** Splits "Clear: Silica 30, Whiting 20" into its label and its ingredients. */
 function splitInlineList(text: string): string[] {
   if (text.length > MAX_LINE_LENGTH || text.startsWith('“')) return [text];
-  const items = text.replace(/\.$/, '').split(LIST_SEPARATOR);
+  const label = /^[^:]+:(?= \p{L})/u.exec(text)?.[0] ?? '';
+  const items = text.slice(label.length).replace(/\.$/, '').split(LIST_SEPARATOR);
   const isList =
     items.length > 1 &&
     items.every((item) => {
@@ -104,7 +105,7 @@ function splitInlineList(text: string): string[] {
       const name = splitLeadingAmount(content)?.rest ?? splitTrailingAmounts(content).rest;
       return name !== content && isPlausibleIngredient(name);
     });
-  return isList ? items : [text];
+  return isList ? [label, ...items].filter(Boolean) : [text];
 }
 
 /** Rebuilds the rows of a table that was copied with each cell on its own line. */

@@ -2,8 +2,8 @@
 import type { WrittenRow } from './table-row';
 import { isPlausibleIngredient } from './vocabulary';
 import {
+  areProportional,
   readAmount,
-  resolveValue,
   splitLeadingAmount,
   splitTrailingAmounts,
   type WrittenAmount,
@@ -81,14 +81,8 @@ function countColumns(rows: WrittenAmount[][]): number | null {
   const counts = rows.map((amounts) => amounts.length).sort((first, second) => first - second);
   const medianCount = counts[Math.floor((counts.length - 1) / 2)] ?? 1;
   if (medianCount === 1 || rows.length === 1) return 1;
-
-  const ratios = rows
-    .filter((amounts) => amounts.length >= medianCount)
-    .map((amounts) => {
-      const [first, second] = amounts
-        .slice(-medianCount)
-        .map((amount) => resolveValue(amount, amounts));
-      return first && second ? second / first : NaN;
-    });
-  return Math.max(...ratios) / Math.min(...ratios) <= 1 + PROPORTION_TOLERANCE ? medianCount : null;
+  const fullRows = rows.filter((amounts) => amounts.length >= medianCount);
+  return areProportional(fullRows.map((amounts) => amounts.slice(-medianCount)))
+    ? medianCount
+    : null;
 }

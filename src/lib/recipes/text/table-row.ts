@@ -1,5 +1,11 @@
 import type { SourceLine } from './source-lines';
-import { readAmount, readUnit, type WrittenAmount, type WrittenUnit } from './written-amount';
+import {
+  areProportional,
+  readAmount,
+  readUnit,
+  type WrittenAmount,
+  type WrittenUnit,
+} from './written-amount';
 
 export interface WrittenRow {
   ingredient: string;
@@ -17,8 +23,12 @@ export interface TableHeader {
 
 const NAME_TITLE = /^(?:(?:raw )?materials?|ingredients?|components?|chemicals?|items?|name)\b/i;
 const AMOUNT_TITLE = /\b(?:amounts?|amt|percent(?:age)?|pct|parts|qty|quantity)\b|%/i;
-const WEIGHT_TITLE = /\b(?:weight|wt|grams?|batch|total|cumulative)\b|(?:\b|\d)(?:k?g|lbs?|oz)\b/i;
+const WEIGHT_TITLE =
+  /\b(?:weight|wt|grams?|batch|(?:sub)?total|cumulative)\b|(?:\b|\d)(?:k?g|lbs?|oz)\b/i;
 const ADDITIVE_TITLE = /^(?:is.?)?(?:additive|addition(?:al)?|add|colou?rant|\+)\??$/i;
+const UNIT_TITLE = /^units?$/i;
+/** Potters often name a frit by its number alone. */
+const FRIT_NUMBER = /^3\d{3}$/;
 const AFFIRMATIVE = /^(?:yes|y|true|x|1)$/i;
 const NO_REMARK = /^(?:base|-|)$/i;
 
@@ -38,8 +48,20 @@ export function readTableHeader({ cells, content }: SourceLine): TableHeader | n
   return { titles: cells.length > 1 ? titles : [], unit: units[0] ?? null };
 }
 
-/** Reads a line whose name and amount are in separate `cells`. */
-export function readTableRow(cells: string[], titles: string[]): WrittenRow | null {
+/** Returns true if the amounts after the first, in the `rows` that have several, are batch weights. */
+export function detectBatchColumn(rows: string[][]): boolean {
+  const amountRows = rows
+    .map((cells) => readAmountsAfter(cells, findNameIndex(cells, [])))
+    .filter((amounts) => amounts.length > 1);
+  return amountRows.length > 1 && areProportional(amountRows);
+}
+
+/** Reads a line whose name and amount are in separate `cells`, unless it has an unexplained number. */
+export function readTableRow(
+  cells: string[],
+  titles: string[],
+  hasBatchColumn: boolean,
+): WrittenRow | null {
   const nameIndex = findNameIndex(cells, titles);
   // A header applies only to the rows that are aligned with it.
   const rowTitles = NAME_TITLE.test(titles[nameIndex] ?? '') ? titles : [];
@@ -47,22 +69,40 @@ export function readTableRow(cells: string[], titles: string[]): WrittenRow | nu
     rowTitles.length > 0 ? findAmountColumn(rowTitles) : findAmountIndex(cells, nameIndex);
   const ingredient = cells[nameIndex];
   const amount = readAmount(cells[amountIndex] ?? '');
-  if (!ingredient || !amount) return null;
+  const hasUnexplainedNumber =
+    rowTitles.length > 0
+      ? readAmountsAfter(cells, rowTitles.length - 1).length > 0
+      : readAmountsAfter(cells, nameIndex).length > 1;
+  if (!ingredient || !amount || (hasUnexplainedNumber && !hasBatchColumn)) return null;
 
+  const unitIndex = rowTitles.findIndex((title) => UNIT_TITLE.test(title));
+  const unit = amount.unit ?? readUnit(cells[unitIndex >= 0 ? unitIndex : amountIndex + 1] ?? '');
+  const otherCells = cells.map((cell, index) =>
+    index === nameIndex || index === amountIndex ? '' : cell,
+  );
+  return { ingredient, amount: { ...amount, unit }, ...readOtherCells(otherCells, rowTitles) };
+}
+
+function readOtherCells(
+  cells: string[],
+  titles: string[],
+): Pick<WrittenRow, 'isAdditive' | 'remark'> {
   const remarks: string[] = [];
   let isAdditive = false;
   for (const [index, cell] of cells.entries()) {
-    const title = rowTitles[index] ?? '';
-    if (index === nameIndex || index === amountIndex || NO_REMARK.test(cell)) continue;
+    const title = titles[index] ?? '';
+    if (NO_REMARK.test(cell) || readUnit(cell)) continue;
     if (ADDITIVE_TITLE.test(title)) isAdditive = AFFIRMATIVE.test(cell);
     else if (ADDITIVE_TITLE.test(cell)) isAdditive = true;
-    else if (readUnit(cell))
-      amount.unit ??= index === amountIndex + 1 || /^units?$/i.test(title) ? readUnit(cell) : null;
     else if (!readAmount(cell)) remarks.push(cell);
     else if (remarks.length > 0 || (/\p{L}/u.test(title) && !isQuantityTitle(title)))
       remarks.push(`${title} ${cell}`.trim());
   }
-  return { ingredient, amount, isAdditive, remark: remarks.join(', ') };
+  return { isAdditive, remark: remarks.join(', ') };
+}
+
+function readAmountsAfter(cells: string[], index: number): WrittenAmount[] {
+  return cells.slice(index + 1).flatMap((cell) => readAmount(cell) ?? []);
 }
 
 function isQuantityTitle(title: string): boolean {
@@ -77,7 +117,10 @@ function findAmountColumn(titles: string[]): number {
 function findNameIndex(cells: string[], titles: string[]): number {
   const titleIndex = titles.findIndex((title) => NAME_TITLE.test(title));
   if (cells.length === titles.length && cells[titleIndex]) return titleIndex;
-  return cells.findIndex((cell) => /\p{L}/u.test(cell) && !readAmount(cell) && !readUnit(cell));
+  const index = cells.findIndex(
+    (cell) => /\p{L}/u.test(cell) && !readAmount(cell) && !readUnit(cell),
+  );
+  return index >= 0 ? index : cells.findIndex((cell) => FRIT_NUMBER.test(cell));
 }
 
 /** Returns the index of the first amount after the name, or else of the first amount. */

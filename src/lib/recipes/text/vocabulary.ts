@@ -12,18 +12,18 @@ const MATERIAL_STEMS = joinAlternatives(String.raw`
 `);
 
 const PROSE_WORDS = joinAlternatives(String.raw`
-  the to for if is it at on in or with when until then than about by from per
+  the to for if is it at on in with when until then than about by from per
   cones? fire(?!\s?clay) fired firing bisque kiln hold soak ramp cool temp temperature degrees?
   sieved? dip dips apply coats? layers? thickness seconds? secs? minutes? mins hours? hrs?
   cups? tsp tbsp teaspoons? tablespoons? scoops? ml liters? litres? mg mm
-  water gravity sg density batch makes yield page date rating version test tested cost price
+  water gravity sg density batch makes yield page date rating version test tested mixed bucket cost price
   shrinks shrinkage absorption expansion loi ratio sio2 al2o3 b2o3 k2o na2o knao cao mgo r2o
 `);
 
 const KNOWN_MATERIAL = new RegExp(MATERIAL_STEMS, 'i');
 const PROSE = new RegExp(String.raw`(?:^|[\s,/])${PROSE_WORDS}(?:$|[\s,./])|[:°!?]|^s\.g\b`, 'i');
 const PRODUCT_NUMBER =
-  /(?:\b(?:frit|fritte|ferro|fusion|mason|stain) \d{4,6}|\bminspar 200|\bom 4|(?<!6 )\btile 6|(?:#|\bno\.?) \d+)$/i;
+  /(?:\b(?:frit|fritte|ferro|fusion|mason|stain)[ -]\d{4,6}|\bminspar[ -]200|\bom[ -]4|(?<!6 )\btile[ -]6|(?:#|\bno\.?) \d+)$/i;
 const MAX_INGREDIENT_WORD_COUNT = 7;
 
 /** It only resolves doubtful lines: an ingredient does not have to be known. */

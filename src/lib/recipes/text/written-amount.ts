@@ -28,7 +28,9 @@ const UNIT = UNIT_PATTERNS.map(([, pattern]) => pattern).join('|');
 const AMOUNT = String.raw`(${NUMBER})(?: ?(${UNIT})\.?)?`;
 const WHOLE_AMOUNT = new RegExp(`^${AMOUNT}$`, 'i');
 const LEADING_AMOUNT = new RegExp(`^${AMOUNT} (?:[-–—] |of )?`, 'i');
-const TRAILING_AMOUNT = new RegExp(`(?:,? | [-–—] |(?<=\\p{L})[–—])${AMOUNT}$`, 'iu');
+const TRAILING_AMOUNT = new RegExp(`(?:,? | [-–—] |(?<=\\p{L}{2})[-–—])${AMOUNT}$`, 'iu');
+/** Allows for batch weights that were rounded. */
+const MAX_RATIO_SPREAD = 1.1;
 const POSSIBLE_THOUSANDS = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
 export function readUnit(text: string): WrittenUnit | null {
@@ -64,6 +66,15 @@ export function resolveValue(amount: WrittenAmount, allAmounts: WrittenAmount[])
   const parseDigits = hasDecimalSeparator(amount, allAmounts) ? parseNumber : parseGroupedNumber;
   const result = parseDigits(amount.digits);
   return result.ok ? result.value : null;
+}
+
+/** Returns true if the second amount of each of `rows` is the same multiple of its first amount. */
+export function areProportional(rows: WrittenAmount[][]): boolean {
+  const ratios = rows.map((amounts) => {
+    const [first, second] = amounts.slice(0, 2).map((amount) => resolveValue(amount, amounts));
+    return first && second ? second / first : NaN;
+  });
+  return Math.max(...ratios) / Math.min(...ratios) <= MAX_RATIO_SPREAD;
 }
 
 function hasDecimalSeparator(

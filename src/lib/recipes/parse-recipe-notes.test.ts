@@ -1,0 +1,117 @@
+import { BLANK_RECIPE, buildAdditive, buildBaseLine } from '@tests/support/test-library';
+
+import { analyzeRecipeText, parseRecipeText } from './parse-recipe-text';
+
+const BASE_TEXT = 'Feldspar 50\nSilica 30\nWhiting 20';
+const BASE_LINES = [
+  buildBaseLine('Feldspar', 50),
+  buildBaseLine('Silica', 30),
+  buildBaseLine('Whiting', 20),
+];
+
+describe('unread text', () => {
+  it.each([
+    'Specific gravity 1.45',
+    'SG: 1.45',
+    'Water 80%',
+    '3 coats',
+    'Sieve 80',
+    'Hold at 2190',
+    'Dip for 3 seconds',
+    'Batch size: 5000 g',
+    'Add water to taste',
+    'https://example.com/recipes/1234',
+    '12/03/2024',
+    '\nMarch 2019',
+    'Glossy.\nShelf 2',
+    'SiO2 3.1\nAl2O3 0.35',
+  ])('keeps %j in the notes', (text) => {
+    expect(parseRecipeText(`Clear\n${BASE_TEXT}\n${text}`)).toMatchObject({
+      lines: BASE_LINES,
+      notes: text.trim(),
+    });
+  });
+
+  it.each([
+    'Ferro Frit 3134',
+    'Minspar 200',
+    'Bentonite',
+    'Rutile 2-4%',
+    'Rutile 2 - 4%',
+    'Rutile 2 to 4%',
+    'Rutile 0',
+    'Rutile -4',
+    'Rutile 1.2.3',
+    'Kaolin 1.250',
+    'Kaolin 1 500',
+    'Kaolin 1O',
+    'Talc 5 Dolomite 8',
+    '2 cups wood ash',
+    'Add 2% bentonite if it settles',
+    'Total 110',
+    'Blue: Cobalt 1',
+    'Kaolin\t200\t10',
+  ])('reports %j instead of guessing', (text) => {
+    expect(analyzeRecipeText(`Clear\n${BASE_TEXT}\n${text}`)).toMatchObject({
+      recipe: { lines: BASE_LINES, notes: text },
+      doubtfulLines: [text],
+    });
+  });
+
+  it.each([
+    ['color variations', 'For blue:\nCobalt 1\nFor green:\nCopper 3'],
+    ['variations that each add something', '\nBlue\nAdd: Cobalt 1\n\nGreen\nAdd: Copper 3'],
+    ['a second recipe', '\nTenmoku\nFeldspar 60\nSilica 40\nAdditives\nIron 8'],
+  ])('keeps %s out of the ingredients', (_kind, text) => {
+    expect(parseRecipeText(`Clear\n${BASE_TEXT}\n${text}`)).toMatchObject({
+      lines: BASE_LINES,
+      notes: text.trim(),
+    });
+  });
+
+  it.each([
+    'Silica,20,3\nEPK,29,7',
+    'Silica\t30\t35\nKaolin\t20\t15',
+    'Feldspar 400 400\nSilica 300 700',
+  ])('does not choose among the unrelated numbers of %j', (text) => {
+    expect(parseRecipeText(`Clear\n${text}`)).toMatchObject({ lines: [], notes: text });
+  });
+
+  it('keeps a cone that contradicts the title in the notes', () => {
+    expect(parseRecipeText(`Clear ^10\nCone 6\n${BASE_TEXT}`)).toMatchObject({
+      maxCone: '10',
+      notes: 'Cone 6',
+    });
+  });
+
+  it('does not interpret text under a Notes heading', () => {
+    expect(parseRecipeText(`${BASE_TEXT}\nNotes:\nRutile 4\nCone 6`)).toEqual({
+      ...BLANK_RECIPE,
+      lines: BASE_LINES,
+      notes: 'Rutile 4\nCone 6',
+    });
+  });
+
+  it('reads ingredients that follow a note', () => {
+    expect(parseRecipeText(`Clear\nNotes: glossy\n${BASE_TEXT}`)).toMatchObject({
+      lines: BASE_LINES,
+      notes: 'Notes: glossy',
+    });
+  });
+
+  it('keeps the details above a table in the notes', () => {
+    expect(
+      parseRecipeText(`Clear\nSurface: Glossy\nLikes 12\nViews 340\nMaterial Amount\n${BASE_TEXT}`),
+    ).toMatchObject({ lines: BASE_LINES, notes: 'Surface: Glossy\nLikes 12\nViews 340' });
+  });
+
+  it('keeps the other columns of a table in the notes', () => {
+    expect(
+      parseRecipeText('Material\tMesh\tAmount\tComment\nSilica\t325\t30\tnew bag'),
+    ).toMatchObject({ lines: [buildBaseLine('Silica', 30)], notes: 'Silica: Mesh 325, new bag' });
+  });
+
+  it('keeps the rows after the sixtieth in the notes', () => {
+    expect(parseRecipeText(`${'Silica 1\n'.repeat(60)}Talc 2`).notes).toBe('Talc 2');
+  });
+});
