@@ -43,6 +43,7 @@ describe('material editor', () => {
   });
 
   it('does not save an empty material', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     await renderApp(app, '/materials/new');
 
     await pressButton('Save');

@@ -154,13 +154,18 @@ describe('pasting', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
-  it.each([
-    ['an empty clipboard', '', /nothing to paste/],
-    ['20,001 characters', 'x'.repeat(20_001), /more than 20,000 characters/],
-  ])('refuses %s with a message', async (_input, text, expectedMessage) => {
-    await pasteText(text);
+  it('says that an empty clipboard has nothing to paste', async () => {
+    await pasteText('');
 
-    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(await screen.findByText(/nothing to paste/)).toBeOnTheScreen();
+  });
+
+  it('refuses 20,001 characters with a message', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+
+    await pasteText('x'.repeat(20_001));
+
+    expect(await screen.findByText(/more than 20,000 characters/)).toBeOnTheScreen();
   });
 });
 

@@ -6,24 +6,22 @@ import { StyleSheet, View } from 'react-native';
 import { ConeRangeField } from '@/components/library/cone-range-field';
 import { useLibraryEditor } from '@/components/library/use-library-editor';
 import { MediaStrip } from '@/components/media/media-strip';
+import { ChipSelectField } from '@/components/pieces/layers/chip-select-field';
 import { Button } from '@/components/ui/button';
-import { Chip, ChipGroup } from '@/components/ui/chip';
-import { Field } from '@/components/ui/field';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { buildOptions } from '@/components/ui/options';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SuggestionChips } from '@/components/ui/suggestion-chips';
 import { spacing } from '@/components/ui/theme';
 import type { Material } from '@/lib/database/schema';
-import {
-  MATERIAL_TYPE_LABELS,
-  MATERIAL_TYPES,
-  type MaterialType,
-} from '@/lib/domain/material-types';
+import { MATERIAL_TYPE_LABELS, MATERIAL_TYPES } from '@/lib/domain/material-types';
 import { findCompletions } from '@/lib/library/name-lists';
 import { materialFormSchema, toMaterialFormValues } from '@/lib/materials/material-form';
 import { saveMaterial } from '@/lib/materials/materials';
 import { useBrands } from '@/lib/materials/use-materials';
+
+const TYPE_OPTIONS = buildOptions(MATERIAL_TYPES, MATERIAL_TYPE_LABELS);
 
 /** Edits `material`, or creates one if it is null. */
 export function MaterialEditor({ material }: { material: Material | null }): ReactNode {
@@ -74,7 +72,14 @@ export function MaterialEditor({ material }: { material: Material | null }): Rea
         <Controller
           control={control}
           name="type"
-          render={({ field }) => <TypeField value={field.value} onChange={field.onChange} />}
+          render={({ field }) => (
+            <ChipSelectField
+              label="Type"
+              options={TYPE_OPTIONS}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
         />
         <Controller
           control={control}
@@ -96,29 +101,6 @@ export function MaterialEditor({ material }: { material: Material | null }): Rea
         />
       </ScreenScrollView>
     </Screen>
-  );
-}
-
-interface TypeFieldProps {
-  value: MaterialType | null;
-  onChange: (type: MaterialType | null) => void;
-}
-
-function TypeField({ value, onChange }: TypeFieldProps): ReactNode {
-  return (
-    <Field label="Type">
-      <ChipGroup>
-        {MATERIAL_TYPES.map((type) => (
-          <Chip
-            key={type}
-            role="radio"
-            label={MATERIAL_TYPE_LABELS[type]}
-            isSelected={type === value}
-            onPress={() => onChange(type === value ? null : type)}
-          />
-        ))}
-      </ChipGroup>
-    </Field>
   );
 }
 

@@ -19,7 +19,10 @@ export const nameSchema = createTextSchema(MAX_NAME_LENGTH).transform((text) =>
   trimToNull(text.replace(/\s+/g, ' ')),
 );
 
-export const notesSchema = createTextSchema(MAX_LIBRARY_NOTES_LENGTH).transform(trimToNull);
+/** Text whose line breaks are line feeds, or null if it is blank. */
+export const notesSchema = createTextSchema(MAX_LIBRARY_NOTES_LENGTH).transform((text) =>
+  trimToNull(text.replace(/\r\n?|[\u2028\u2029]/g, '\n')),
+);
 
 export const coneRangeSchema = z
   .object({ minCone: z.enum(CONES).nullable(), maxCone: z.enum(CONES).nullable() })

@@ -84,6 +84,17 @@ describe('unread text', () => {
     });
   });
 
+  it('reports any unread line between two ingredients', () => {
+    expect(analyzeRecipeText('Silica 30\n3134-20\nEPK 50').doubtfulLines).toEqual(['3134-20']);
+  });
+
+  it('does not take an unread first ingredient for the name', () => {
+    expect(parseRecipeText(`Rutile 2-4%\n${BASE_TEXT}`)).toMatchObject({
+      name: null,
+      notes: 'Rutile 2-4%',
+    });
+  });
+
   it('does not interpret text under a Notes heading', () => {
     expect(parseRecipeText(`${BASE_TEXT}\nNotes:\nRutile 4\nCone 6`)).toEqual({
       ...BLANK_RECIPE,

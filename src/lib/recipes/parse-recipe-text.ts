@@ -53,7 +53,10 @@ export function analyzeRecipeText(text: string): RecipeTextAnalysis {
   return {
     recipe: { name: title?.name ?? null, ...cones.value, lines: ingredients.value, notes },
     doubtfulLines: otherLines
-      .filter((line) => !readLines.has(line) && isDoubtful(line))
+      .filter(
+        (line, index) =>
+          !readLines.has(line) && (resemblesRow(line) || isBetweenRows(otherLines, index)),
+      )
       .map(getNote),
   };
 }
@@ -119,7 +122,15 @@ function getRemark(line: ClassifiedLine): string[] {
     : [];
 }
 
-function isDoubtful({ kind, content }: ClassifiedLine): boolean {
+function isBetweenRows(lines: ClassifiedLine[], index: number): boolean {
+  return (
+    lines[index]?.kind === 'text' &&
+    lines[index - 1]?.kind === 'row' &&
+    lines[index + 1]?.kind === 'row'
+  );
+}
+
+function resemblesRow({ kind, content }: ClassifiedLine): boolean {
   if (kind !== 'text') return kind === 'row' || kind === 'total';
   const signs = [/\d/.test(content), isKnownMaterial(content), isPlausibleIngredient(content)];
   return signs.filter(Boolean).length >= 2;

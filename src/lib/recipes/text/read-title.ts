@@ -4,7 +4,7 @@ import { MAX_NAME_LENGTH } from '@/lib/library/limits';
 import { QUOTED_NAME, type ClassifiedLine } from './classify-lines';
 import { findConePhrase, isConeLabel, isFiringDescription } from './cone-text';
 import { isKnownMaterial } from './vocabulary';
-import { resolveValue } from './written-amount';
+import { readAmount, resolveValue } from './written-amount';
 
 export interface Title {
   line: ClassifiedLine;
@@ -53,9 +53,14 @@ function findTitleLine(lines: ClassifiedLine[]): ClassifiedLine | undefined {
   const isUnderHeading = lines
     .slice(0, lines.indexOf(first))
     .some(({ kind }) => kind === 'heading' || kind === 'header');
-  return !isUnderHeading && (first.kind === 'text' || isNumberedTitle(first, lines))
-    ? first
-    : undefined;
+  const isTitle = first.kind === 'row' ? isNumberedTitle(first, lines) : !isUnreadRow(first);
+  return isTitle && !isUnderHeading ? first : undefined;
+}
+
+function isUnreadRow({ cells, content }: ClassifiedLine): boolean {
+  return (
+    isKnownMaterial(content) && (content.endsWith('%') || cells.some((cell) => readAmount(cell)))
+  );
 }
 
 /** Tells a title that ends in a number, such as "Tenmoku 2", from a first ingredient. */
