@@ -1,3 +1,4 @@
+// Each contract test runs against both implementations of FeedApi. HttpFeedApi needs PostgreSQL.
 import { randomUUID } from 'node:crypto';
 import { openAsBlob } from 'node:fs';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -13,7 +14,7 @@ export const IMAGE = {
   height: 1024,
 };
 
-export async function startFakeBackend() {
+async function startFakeBackend() {
   const server = new FakeFeedServer({ readImage: async () => IMAGE });
   server.addMember({ email: MODERATOR_EMAIL, isModerator: true });
   return {
@@ -23,7 +24,7 @@ export async function startFakeBackend() {
   };
 }
 
-export async function startHttpBackend() {
+async function startHttpBackend() {
   const { url, readCode, stop } = await startTestServer();
   const uploadFile = createFetchUpload((fileUri) => openAsBlob(fileURLToPath(fileUri)));
   return {
@@ -32,6 +33,11 @@ export async function startHttpBackend() {
     stop,
   };
 }
+
+export const BACKENDS = [
+  ['FakeFeedApi', startFakeBackend],
+  ['HttpFeedApi', startHttpBackend],
+];
 
 export function generateEmail() {
   return `${randomUUID()}@example.com`;
@@ -59,7 +65,7 @@ export async function publishPost(member, fields = {}) {
 }
 
 /** Tests share one backend, so each one signs in its own new members. */
-export class ContractContext {
+class ContractContext {
   backend;
   moderator;
 
@@ -88,4 +94,14 @@ export class ContractContext {
     const [author, reader] = await Promise.all([this.signIn(), this.signIn()]);
     return { author, reader, post: await publishPost(author, fields) };
   }
+}
+
+/** Runs one backend for the enclosing `describe` block. */
+export function setUpContractContext(startBackend) {
+  const context = new ContractContext();
+  beforeAll(async () => {
+    context.backend = await startBackend();
+  });
+  afterAll(() => context.backend?.stop());
+  return context;
 }

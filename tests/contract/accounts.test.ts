@@ -1,6 +1,8 @@
-import { generateEmail, IMAGE } from './contract-context';
+import { BACKENDS, generateEmail, IMAGE, setUpContractContext } from './contract-context';
 
-export function describeAccountContract(context) {
+describe.each(BACKENDS)('%s', (_name, startBackend) => {
+  const context = setUpContractContext(startBackend);
+
   describe('sign-in', () => {
     it('creates a member who has not accepted the guidelines', async () => {
       const email = generateEmail();
@@ -107,4 +109,4 @@ export function describeAccountContract(context) {
       expect(await author.api.getPost(post.id)).toMatchObject({ likeCount: 0, commentCount: 0 });
     });
   });
-}
+});

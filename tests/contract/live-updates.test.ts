@@ -1,8 +1,10 @@
 import { EventEmitter, once } from 'node:events';
 
-import { publishPost } from './contract-context';
+import { BACKENDS, publishPost, setUpContractContext } from './contract-context';
 
-export function describeLiveUpdateContract(context) {
+describe.each(BACKENDS)('%s', (_name, startBackend) => {
+  const context = setUpContractContext(startBackend);
+
   describe('subscribeToPosts', () => {
     let author, reader, emitter, unsubscribe;
 
@@ -44,4 +46,4 @@ export function describeLiveUpdateContract(context) {
       expect(handleEvent).not.toHaveBeenCalled();
     });
   });
-}
+});

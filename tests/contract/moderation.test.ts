@@ -1,4 +1,8 @@
-export function describeModerationContract(context) {
+import { BACKENDS, setUpContractContext } from './contract-context';
+
+describe.each(BACKENDS)('%s', (_name, startBackend) => {
+  const context = setUpContractContext(startBackend);
+
   describe('moderation', () => {
     let moderator, author, reader, post;
 
@@ -68,4 +72,4 @@ export function describeModerationContract(context) {
       await expect(api.listPosts()).rejects.toMatchObject({ code: 'account_suspended' });
     });
   });
-}
+});

@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildNewPost, getItemIds, IMAGE, publishPost } from './contract-context';
+import {
+  BACKENDS,
+  buildNewPost,
+  getItemIds,
+  IMAGE,
+  publishPost,
+  setUpContractContext,
+} from './contract-context';
 
 const PROCESS = {
   clayBody: 'Speckled buff',
@@ -11,7 +18,9 @@ const PROCESS = {
   ],
 };
 
-export function describePostContract(context) {
+describe.each(BACKENDS)('%s', (_name, startBackend) => {
+  const context = setUpContractContext(startBackend);
+
   describe('createPost', () => {
     it('shows other members the content and the public profile', async () => {
       const { author, reader, post } = await context.arrangePost({
@@ -109,4 +118,4 @@ export function describePostContract(context) {
       expect(lastPage.nextCursor).toBeNull();
     });
   });
-}
+});

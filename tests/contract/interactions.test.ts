@@ -1,6 +1,8 @@
-import { getItemIds, publishPost } from './contract-context';
+import { BACKENDS, getItemIds, publishPost, setUpContractContext } from './contract-context';
 
-export function describeInteractionContract(context) {
+describe.each(BACKENDS)('%s', (_name, startBackend) => {
+  const context = setUpContractContext(startBackend);
+
   describe('interactions', () => {
     let author, reader, post;
 
@@ -87,4 +89,4 @@ export function describeInteractionContract(context) {
       expect(await reader.api.getPost(post.id)).toEqual(post);
     });
   });
-}
+});
