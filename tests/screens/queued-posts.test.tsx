@@ -1,7 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
 
 import { ApiError } from '@/lib/api/api-error';
+import { setAppState } from '@tests/support/app-state';
 import { pressButton } from '@tests/support/interactions';
 import { advanceTime, createTestApp, renderApp, restartApp } from '@tests/support/render-app';
 import {
@@ -14,7 +14,6 @@ import {
 let app, network, member;
 
 beforeEach(async () => {
-  AppState.addEventListener.mockClear();
   app = await createTestApp();
   network = app.feedServer.network;
   member = await addDeviceAccount(app, 'Mara');
@@ -57,9 +56,7 @@ describe('a queued post', () => {
     await renderApp(app, '/feed');
     await screen.findByText(/tried again shortly/);
 
-    await act(async () => {
-      for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
-    });
+    await setAppState('active');
 
     expect(await listServerPosts(member)).toHaveLength(1);
   });

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { storeSignIn } from '@/lib/accounts/account-storage';
 import { QueueStorage } from '@/lib/post-queue/queue-storage';
 import { createNodeFileStore } from '@dev/fakes/node-file-store';
 
 import { createTemporaryDirectory } from './temporary-directory';
+import { signInTestMember } from './test-community';
 import { createTestCommunityServices } from './test-community-services';
 import { createTemporaryFile } from './test-media';
 import { createTestMediaServices } from './test-media-services';
@@ -20,12 +20,10 @@ export function createTestAccountServices() {
   };
 }
 
-/** Adds a member to the fake server, and stores it on the device as the current account. */
-export async function addDeviceAccount(services, displayName, fields = {}) {
+/** Signs in a member whose address derives from `displayName`, as the current account. */
+export function addDeviceAccount(services, displayName, fields = {}) {
   const email = `${displayName.toLowerCase()}@example.com`;
-  const member = services.feedServer.addMember({ displayName, email, ...fields });
-  await storeSignIn(services, member);
-  return member;
+  return signInTestMember(services, { displayName, email, ...fields });
 }
 
 export async function createTestDraft({ fileStore }, { caption = '', sourceIds = ['front'] } = {}) {

@@ -17,11 +17,7 @@ export function CodeField({ code, error, onChangeText }: CodeFieldProps): ReactN
   const inputStyles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field
-      label="Code"
-      error={error}
-      hint="It works for 10 minutes. Not there? Check your spam folder."
-    >
+    <Field label="Code" error={error} hint="It works for 10 minutes. Check spam too.">
       <View>
         <View aria-hidden style={styles.boxes}>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (

@@ -7,7 +7,7 @@ import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
-import { CODE_LENGTH, extractCode } from '@/lib/accounts/account-forms';
+import { applyCodeInput, CODE_LENGTH, extractCode } from '@/lib/accounts/account-forms';
 import { useCountdown } from '@/lib/accounts/use-countdown';
 import { useRequestCode, useVerifyCode } from '@/lib/accounts/use-sign-in';
 import { getApiErrorMessage, hasErrorCode } from '@/lib/api/api-error';
@@ -42,7 +42,7 @@ export function CodeStep({ email, onVerified, onChangeEmail }: CodeStepProps): R
   }
 
   function changeCode(text: string): void {
-    const newCode = extractCode(text);
+    const newCode = applyCodeInput(code, text);
     if (verifyCode.isPending || newCode === code) return;
     setCode(newCode);
     setErrorMessage(null);
@@ -86,15 +86,18 @@ export function CodeStep({ email, onVerified, onChangeEmail }: CodeStepProps): R
           onPress={() => void pasteCode().catch(showError)}
         />
         <View style={styles.links}>
-          <Button
-            variant="text"
-            label={remainingSeconds > 0 ? `Resend code in ${remainingSeconds} s` : 'Resend code'}
-            disabled={remainingSeconds > 0}
-            isLoading={requestCode.isPending}
-            onPress={() =>
-              requestCode.mutate(email, { onSuccess: handleCodeResent, onError: showError })
-            }
-          />
+          {remainingSeconds > 0 ? (
+            <Text color="textSecondary">Resend in {remainingSeconds} s</Text>
+          ) : (
+            <Button
+              variant="text"
+              label="Resend code"
+              isLoading={requestCode.isPending}
+              onPress={() =>
+                requestCode.mutate(email, { onSuccess: handleCodeResent, onError: showError })
+              }
+            />
+          )}
           <Button variant="text" label="Change email" onPress={onChangeEmail} />
         </View>
       </ScreenScrollView>
@@ -106,6 +109,7 @@ const styles = StyleSheet.create({
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },

@@ -23,7 +23,7 @@ export function CommunityGuidelines(): ReactNode {
       <ListRow
         icon="flag-outline"
         title="Report what doesn’t belong"
-        subtitle="Moderators hide what breaks these rules and can suspend its author. You can also block anyone."
+        subtitle="Moderators can hide it and suspend its author. You can also block anyone."
       />
     </ListGroup>
   );

@@ -26,7 +26,7 @@ export function SignInPrompt(): ReactNode {
       message={
         expiryMessage
           ? `You’ve been signed out. ${expiryMessage}`
-          : 'See what other potters are making, learn how they glazed it, and share your own work.'
+          : 'See what other potters make, learn how they did it, and share your own.'
       }
     >
       <Button label="Sign in" onPress={() => router.push('/sign-in')} />

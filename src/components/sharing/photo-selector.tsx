@@ -38,7 +38,7 @@ export function PhotoSelector({
     <Field
       label="Photos"
       error={error}
-      hint={`Choose up to ${MAX_POST_PHOTO_COUNT}, in the order you want them shown.`}
+      hint={`Tap up to ${MAX_POST_PHOTO_COUNT}, in the order you want.`}
     >
       <View style={styles.strip}>
         <FlashList

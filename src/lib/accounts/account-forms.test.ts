@@ -1,4 +1,4 @@
-import { emailFormSchema, extractCode, profileFormSchema } from './account-forms';
+import { applyCodeInput, emailFormSchema, extractCode, profileFormSchema } from './account-forms';
 
 describe('extractCode', () => {
   it.each([
@@ -12,6 +12,17 @@ describe('extractCode', () => {
     ['no digits', ''],
   ])('reads %j as %j', (text, expectedCode) => {
     expect(extractCode(text)).toBe(expectedCode);
+  });
+});
+
+describe('applyCodeInput', () => {
+  it.each([
+    ['04', '042', '042'],
+    ['04', '0', '0'],
+    ['04', '04042917', '042917'],
+    ['04', '731552', '731552'],
+  ])('changes %j with the input %j to %j', (previousCode, text, expectedCode) => {
+    expect(applyCodeInput(previousCode, text)).toBe(expectedCode);
   });
 });
 

@@ -28,3 +28,11 @@ export function extractCode(text: string): string {
   const candidate = /\b\d{3}[\s-]?\d{3}\b/.exec(normalizedText)?.[0] ?? normalizedText;
   return candidate.replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
+
+/** Returns the code after its input changed to `text`. A pasted code replaces the typed digits. */
+export function applyCodeInput(previousCode: string, text: string): string {
+  const appendedCode = text.startsWith(previousCode)
+    ? extractCode(text.slice(previousCode.length))
+    : '';
+  return appendedCode.length === CODE_LENGTH ? appendedCode : extractCode(text);
+}
