@@ -43,3 +43,14 @@ textarea {
     writing-mode: vertical-rl;
   }
 }
+
+/* A phone keeps the layout of a covered screen, and with it the scroll position of its list. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

@@ -1,6 +1,7 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { logError } from '@/lib/errors/log-error';
+import { UserError } from '@/lib/errors/user-error';
 
 /**
  * Returns the app's query client. Its defaults suit data on the phone, which is available offline
@@ -15,6 +16,10 @@ export function createQueryClient(): QueryClient {
     queryCache: new QueryCache({
       onError: (error, query) => logError(`query ${query.queryHash}`, error),
     }),
-    mutationCache: new MutationCache({ onError: (error) => logError('mutation', error) }),
+    mutationCache: new MutationCache({
+      onError: (error) => {
+        if (!(error instanceof UserError)) logError('mutation', error);
+      },
+    }),
   });
 }
