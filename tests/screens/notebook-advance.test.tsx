@@ -124,6 +124,16 @@ describe('the list after Advance', () => {
     await waitFor(() => expect(getLoadedNumbers()).toEqual([3, 1]));
   });
 
+  it('shows a filtered-out card again on Undo', async () => {
+    await renderMugs(3);
+    await pressAdvance('Advance Mug #2 to Trimmed');
+    await pressControl('checkbox', 'Formed 2');
+
+    await pressButton('Undo');
+
+    await waitFor(() => expect(getLoadedNumbers()).toEqual([3, 2, 1]));
+  });
+
   it('lists a card once when its new sort key is on a later page', async () => {
     const mugCount = PIECES_PER_PAGE + 2;
     await renderMugs(mugCount);

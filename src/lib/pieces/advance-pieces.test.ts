@@ -167,4 +167,12 @@ describe('describeAdvance', () => {
 
     expect(describeAdvance(result)).toBe(expected);
   });
+
+  it('names a piece with a long title by its form and number', async () => {
+    const piece = await createTestPiece(database, { title: 'x'.repeat(120), form: 'Mug' });
+
+    const result = await advancePieces(database, [piece.id]);
+
+    expect(describeAdvance(result)).toBe('Mug #1 is now Trimmed');
+  });
 });

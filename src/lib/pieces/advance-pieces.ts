@@ -10,6 +10,8 @@ import { formatCount } from '@/lib/text/format-text';
 import { writeStage } from './piece-stage';
 import { fillStageDates, revertStageDates, type StageDateWrite } from './stage-dates';
 
+const MAX_TOAST_TITLE_LENGTH = 40;
+
 /** The pieces that one Advance moved from `previousStage` to `stage`. */
 interface StageTransition {
   previousStage: Stage;
@@ -78,13 +80,19 @@ export function describeAdvance({ transitions, skippedCount }: AdvanceResult): s
   if (!firstTransition || !firstPiece) return 'Finished and abandoned pieces don’t advance';
 
   const countText = formatCount(movedPieces.length, 'piece');
-  const subject = movedPieces.length === 1 ? `${getPieceTitle(firstPiece)} is` : `${countText} are`;
+  const subject = movedPieces.length === 1 ? `${getShortTitle(firstPiece)} is` : `${countText} are`;
   const summary =
     transitions.length === 1
       ? `${subject} now ${STAGE_LABELS[firstTransition.stage]}`
       : `${countText} moved to their next stage`;
   if (skippedCount === 0) return summary;
   return `${summary}. Skipped ${formatCount(skippedCount, 'finished or abandoned piece')}.`;
+}
+
+/** Returns "Mug #12" in place of a title that would push the stage out of the toast. */
+function getShortTitle(piece: Piece): string {
+  const title = getPieceTitle(piece);
+  return title.length > MAX_TOAST_TITLE_LENGTH ? getPieceTitle({ ...piece, title: null }) : title;
 }
 
 function readPieces(executor: Executor, pieceIds: readonly string[]): Promise<Piece[]> {

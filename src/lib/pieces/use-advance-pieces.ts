@@ -12,7 +12,7 @@ import {
   undoAdvance,
   type AdvanceResult,
 } from './advance-pieces';
-import { refreshCardsInPlace } from './list/card-cache';
+import { refreshCardsInPlace, restoreCards } from './list/card-cache';
 
 export const ADVANCE_THROTTLE_MS = 300;
 
@@ -31,8 +31,7 @@ export function useAdvancePieces(): AdvanceAction {
   const undoMutation = useNotebookMutation(
     ({ database }, result: AdvanceResult) => undoAdvance(database, result),
     undefined,
-    (queryClient, notebook, result) =>
-      refreshCardsInPlace(queryClient, notebook, getAdvancedIds(result)),
+    (queryClient, notebook, result) => restoreCards(queryClient, notebook, getAdvancedIds(result)),
   );
   const advanceMutation = useNotebookMutation(
     ({ database }, pieceIds: readonly string[]) => advancePieces(database, pieceIds),

@@ -7,6 +7,7 @@ import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing } from '@/components/u
 import { Touchable } from '@/components/ui/touchable';
 import { getPieceTitle } from '@/lib/domain/display-names';
 import { STAGE_LABELS } from '@/lib/domain/stages';
+import { canAdvance } from '@/lib/pieces/advance-pieces';
 import { formatCardDetails, formatStageAge } from '@/lib/pieces/list/card-text';
 import type { PieceCardData } from '@/lib/pieces/list/piece-cards';
 import { joinDetails } from '@/lib/text/format-text';
@@ -41,6 +42,8 @@ export const PieceCard = memo(function PieceCard({
   const coverSize = width / fontScale < MIN_REGULAR_WIDTH ? COMPACT_COVER_SIZE : COVER_SIZE;
   const hasLargeText = fontScale >= LARGE_FONT_SCALE;
   const isSelecting = isSelected !== undefined;
+  // A large title wraps, so its width must not change when the Advance button disappears.
+  const hasButtonInset = isSelecting || canAdvance(card) || hasLargeText;
   const { id, batchId, stage } = card;
   const title = getPieceTitle(card);
   const details = formatCardDetails(card);
@@ -54,7 +57,11 @@ export const PieceCard = memo(function PieceCard({
         aria-label={`${title}, ${details}, ${joinDetails([STAGE_LABELS[stage], stageAge])}`}
         onPress={() => (isSelecting ? onToggle(id) : router.navigate(`/pieces/${id}`))}
         onLongPress={() => onToggle(id)}
-        style={[styles.card, isSelected && styles.selectedCard]}
+        style={[
+          styles.card,
+          hasButtonInset && styles.buttonInset,
+          isSelected && styles.selectedCard,
+        ]}
       >
         <CardCover card={card} size={coverSize} isSelected={isSelected} />
         <View style={styles.text}>
@@ -96,12 +103,12 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: spacing.md,
     padding: CARD_PADDING,
-    paddingRight: CARD_PADDING + MIN_TOUCH_SIZE + spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  buttonInset: { paddingRight: CARD_PADDING + MIN_TOUCH_SIZE + spacing.xs },
   selectedCard: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   text: { flex: 1 },
   stageBar: { marginVertical: 6 },

@@ -35,6 +35,22 @@ export async function refreshCardsInPlace(
   });
 }
 
+/** Like `refreshCardsInPlace`, but refetches a list that lacks one of `pieceIds`, so it can return. */
+export function restoreCards(
+  queryClient: QueryClient,
+  notebook: Pick<Notebook, 'database'>,
+  pieceIds: readonly string[],
+): Promise<void> {
+  const loadedCards = queryClient
+    .getQueriesData<InfiniteData<PiecePage>>(CARD_QUERIES)
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.items);
+  const cardsById = indexCardsById(loadedCards);
+  return pieceIds.every((pieceId) => cardsById.has(pieceId))
+    ? refreshCardsInPlace(queryClient, notebook, pieceIds)
+    : queryClient.invalidateQueries({ queryKey: [NOTEBOOK_QUERY_KEY] });
+}
+
 /** Resolves when the card fetch that is in progress, if any, has settled. */
 export function waitForCardFetch(queryClient: QueryClient): Promise<void> {
   return queryClient.refetchQueries(
