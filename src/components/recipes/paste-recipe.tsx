@@ -1,27 +1,38 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Banner } from '@/components/ui/banner';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { showToast } from '@/lib/feedback/toast';
-import { isBlankLine, mergePastedRecipe, type RecipeForm } from '@/lib/recipes/recipe-form';
+import type { RecipeTextAnalysis } from '@/lib/recipes/parse-recipe-text';
+import {
+  isBlankLine,
+  mergePastedRecipe,
+  type RecipeForm,
+  type RecipeFormValues,
+} from '@/lib/recipes/recipe-form';
 import { usePasteRecipe } from '@/lib/recipes/use-recipe-text';
 import { formatCount } from '@/lib/text/format-text';
 
 /** The Paste button while `form` has no ingredients, and what to review after a paste. */
 export function PasteRecipe({ form }: { form: RecipeForm }): ReactNode {
   const lineLists = useWatch({ control: form.control, name: ['baseLines', 'additiveLines'] });
-  const pasteMutation = usePasteRecipe((recipe) => {
-    const previousValues = form.getValues();
-    form.reset(mergePastedRecipe(previousValues, recipe), { keepDefaultValues: true });
+  const [analysis, setAnalysis] = useState<RecipeTextAnalysis | null>(null);
 
-    function undoPaste(): void {
-      form.reset(previousValues, { keepDefaultValues: true });
-      pasteMutation.reset();
-    }
-    showToast({ message: 'Pasted', action: { label: 'Undo', onPress: undoPaste } });
+  function undoPaste(previousValues: RecipeFormValues): void {
+    form.reset(previousValues, { keepDefaultValues: true });
+    setAnalysis(null);
+  }
+
+  const pasteMutation = usePasteRecipe((result) => {
+    const previousValues = form.getValues();
+    form.reset(mergePastedRecipe(previousValues, result.recipe), { keepDefaultValues: true });
+    setAnalysis(result);
+    showToast({
+      message: 'Pasted',
+      action: { label: 'Undo', onPress: () => undoPaste(previousValues) },
+    });
   });
-  const analysis = pasteMutation.data;
 
   return (
     <>

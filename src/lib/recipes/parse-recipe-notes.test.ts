@@ -1,4 +1,4 @@
-import { BLANK_RECIPE, buildAdditive, buildBaseLine } from '@tests/support/test-library';
+import { BLANK_RECIPE, buildBaseLine } from '@tests/support/test-library';
 
 import { analyzeRecipeText, parseRecipeText } from './parse-recipe-text';
 

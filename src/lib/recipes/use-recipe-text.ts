@@ -11,7 +11,7 @@ import type { RecipeFields } from './recipe-fields';
 
 /** Reads a recipe from the clipboard. The result is null if the clipboard has no text. */
 export function usePasteRecipe(
-  onPasted: (recipe: RecipeFields) => void,
+  onPasted: (analysis: RecipeTextAnalysis) => void,
 ): UseMutationResult<RecipeTextAnalysis | null, Error, void> {
   return useMutation({
     mutationFn: async () => {
@@ -19,7 +19,7 @@ export function usePasteRecipe(
       return text.trim() === '' ? null : analyzeRecipeText(text);
     },
     onSuccess: (analysis) => {
-      if (analysis) onPasted(analysis.recipe);
+      if (analysis) onPasted(analysis);
       else
         showToast({
           message: 'There’s nothing to paste. Copy a recipe first, and allow pasting if asked.',

@@ -19,7 +19,6 @@ const TRAILING_PARENTHESES = /^(.*) \(([^()]*)\)$/;
 /** A mesh size or a product code. A shorter number can be a range's start or a thousands group. */
 const NAME_NUMBER = /^[1-9]\d{2,}$/;
 const EMBEDDED_AMOUNT = /\d ?%|(?:^| )\d+[.,]\d|\p{L} \d{1,2},? (?!mesh)\p{L}/iu;
-const PROPORTION_TOLERANCE = 0.05;
 
 /** Returns the layout that most of `contents` have. */
 export function detectSpacedLayout(contents: string[]): SpacedLayout {
