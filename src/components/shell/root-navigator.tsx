@@ -4,11 +4,13 @@ import type { ReactNode } from 'react';
 import { ActionMenuHost } from '@/components/ui/action-menu';
 import { ChoiceDialogHost } from '@/components/ui/choice-dialog';
 import { OverlayHost } from '@/components/ui/overlay';
+import { useToastLifecycle } from '@/components/ui/use-toast-lifecycle';
 import { useBackupStartup } from '@/lib/backup/use-backup-startup';
 import { useMediaStartup } from '@/lib/media/use-media-startup';
 
 /** No route uses a modal presentation, because a native modal would cover `OverlayHost`. */
 export function RootNavigator(): ReactNode {
+  useToastLifecycle();
   useMediaStartup();
   useBackupStartup();
   return (

@@ -1,5 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { dismissToast, useToastStore } from '@/lib/feedback/toast';
@@ -9,20 +8,9 @@ import { Text } from './text';
 import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing } from './theme';
 import { Touchable } from './touchable';
 
-const SHORT_DURATION_MS = 4000;
-const LONG_DURATION_MS = 8000;
-
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const { toast } = useToastStore();
-
-  useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const durationMs = toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
-    const timeout = setTimeout(dismissToast, durationMs);
-    return () => clearTimeout(timeout);
-  }, [toast]);
 
   if (!toast) return null;
   const { message, isError, action } = toast;

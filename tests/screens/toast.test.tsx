@@ -1,0 +1,32 @@
+import { act, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
+
+import { showToast } from '@/lib/feedback/toast';
+import { pressButton } from '@tests/support/interactions';
+import { advanceTime, createTestApp, renderApp } from '@tests/support/render-app';
+
+describe('a toast', () => {
+  beforeEach(async () => {
+    await renderApp(await createTestApp(), '/account');
+    act(() => showToast({ message: 'Saved' }));
+  });
+
+  it('is announced to screen readers', () => {
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Saved');
+  });
+
+  it('stays visible after navigation', async () => {
+    await pressButton(/^Settings/);
+
+    expect(screen.getByText('Saved')).toBeVisible();
+  });
+
+  it('keeps its timeout after navigation', async () => {
+    await advanceTime(3000);
+    await pressButton(/^Settings/);
+
+    await advanceTime(1000);
+
+    expect(screen.queryByText('Saved')).toBeNull();
+  });
+});
