@@ -7,7 +7,7 @@ import {
   addNumberedPosts,
   CARD_HEIGHT,
   createFeedTestApp,
-  scrollCardList,
+  scrollList,
 } from '@tests/support/test-community-feed';
 
 // The action bar renders whenever its card does, and when its like changes.
@@ -37,7 +37,7 @@ it('keeps at most 20 cards mounted while scrolling through 1,000 posts', async (
   const mountedCounts = [];
 
   for (let cardIndex = 11; cardIndex < 1000; cardIndex += 20) {
-    await scrollCardList(cardIndex * CARD_HEIGHT);
+    await scrollList('card-list', cardIndex * CARD_HEIGHT);
     mountedCounts.push(screen.getAllByTestId('post-card').length);
   }
 

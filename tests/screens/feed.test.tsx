@@ -8,7 +8,7 @@ import {
   addNumberedPosts,
   createFeedTestApp,
   pullToRefresh,
-  scrollCardList,
+  scrollList,
 } from '@tests/support/test-community-feed';
 
 const IMAGE = { uri: 'file:///photo.jpg', width: 1200, height: 900 };
@@ -62,12 +62,12 @@ describe('the Feed', () => {
     await screen.findByText('Pot 1');
     await advanceTime(100);
     const stopFailing = network.failAll('listPosts');
-    await scrollCardList(3000);
+    await scrollList('card-list', 3000);
     await screen.findByText('The rest didn’t load.');
     stopFailing();
 
     await pressButton('Try again');
-    await scrollCardList(4000);
+    await scrollList('card-list', 4000);
 
     expect(await screen.findByText('Pot 42')).toBeOnTheScreen();
   });

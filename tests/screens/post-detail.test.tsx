@@ -2,7 +2,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { pressButton, pressControl, typeText } from '@tests/support/interactions';
 import { renderApp } from '@tests/support/render-app';
-import { createFeedTestApp, TEST_PROCESS } from '@tests/support/test-community-feed';
+import { createFeedTestApp, scrollList, TEST_PROCESS } from '@tests/support/test-community-feed';
 
 describe('Post Detail', () => {
   it('shows how the piece was made', async () => {
@@ -49,6 +49,20 @@ describe('comments', () => {
     expect(await screen.findByRole('button', { name: '1 comment' })).toBeOnTheScreen();
     expect(screen.getByText('Lovely rim')).toBeOnTheScreen();
     expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('');
+  });
+
+  it('keeps a sent comment at the end of a thread that has unloaded pages', async () => {
+    const { app, author, post } = await createFeedTestApp();
+    await Promise.all(
+      Array.from({ length: 120 }, () => author.api.createComment(post.id, 'Hello')),
+    );
+    await renderApp(app, `/posts/${post.id}`);
+    await typeText('Add a comment', 'Lovely rim');
+
+    await pressButton('Send comment');
+    await scrollList('comment-list', 4200);
+
+    expect(screen.getByText('Lovely rim')).toBeOnTheScreen();
   });
 
   it('keeps the text of a comment that failed', async () => {

@@ -33,8 +33,8 @@ export function addNumberedPosts(server, author, postCount) {
   }
 }
 
-export async function scrollCardList(offsetY) {
-  fireEvent.scroll(screen.getByTestId('card-list'), {
+export async function scrollList(testId, offsetY) {
+  fireEvent.scroll(screen.getByTestId(testId), {
     nativeEvent: {
       contentOffset: { x: 0, y: offsetY },
       contentSize: { ...VIEWPORT, height: offsetY + VIEWPORT.height },

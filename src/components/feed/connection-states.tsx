@@ -42,13 +42,15 @@ interface ConnectionBannerProps {
 export function ConnectionBanner({ hasRefreshFailed, onRetry }: ConnectionBannerProps): ReactNode {
   const isOnline = useIsOnline();
   if (isOnline && !hasRefreshFailed) return null;
-  const cause = isOnline ? 'The community can’t be reached.' : 'You’re offline.';
+  const message = isOnline
+    ? 'The community can’t be reached right now.'
+    : 'You’re offline. This may be out of date.';
   return (
     <View style={styles.banner}>
       <Banner
         tone="warning"
         icon="cloud-offline-outline"
-        message={`${cause} This may be out of date.`}
+        message={message}
         action={isOnline ? { label: 'Retry', onPress: onRetry } : undefined}
       />
     </View>

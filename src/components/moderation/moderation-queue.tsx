@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
 import { CardList } from '@/components/feed/card-list';
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useAccountManager } from '@/lib/accounts/account-context';
 import { showToast } from '@/lib/feedback/toast';
@@ -42,7 +43,14 @@ export function ModerationQueue(): ReactNode {
           icon="shield-checkmark-outline"
           title="Nothing to review"
           message="Posts and comments that members report appear here, oldest first."
-        />
+        >
+          <Button
+            variant="tonal"
+            label="Check again"
+            isLoading={list.query.isRefetching}
+            onPress={() => void list.refresh()}
+          />
+        </EmptyState>
       }
     />
   );

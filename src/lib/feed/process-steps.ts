@@ -41,10 +41,11 @@ function buildLayerStep(layer: ProcessLayer, index: number): ProcessStep {
 }
 
 function buildFiringStep({ cone, atmosphere }: ProcessDetails): ProcessStep {
+  const atmosphereLabels = { ...ATMOSPHERE_LABELS, other: 'Other atmosphere' };
   return {
     kind: 'firing',
     label: 'Firing',
-    title: joinDetails([formatCone(cone), atmosphere && ATMOSPHERE_LABELS[atmosphere]]),
+    title: joinDetails([formatCone(cone), atmosphere && atmosphereLabels[atmosphere]]),
     details: '',
     searchText: formatCone(cone),
   };

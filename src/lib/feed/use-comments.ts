@@ -51,6 +51,13 @@ export function useComments(postId: string): CommentThread {
 
   const loadedComments = list.query.data ?? [];
   const loadedIds = new Set(loadedComments.map((comment) => comment.id));
-  const comments = [...loadedComments, ...sentComments.filter(({ id }) => !loadedIds.has(id))];
-  return { ...list, comments, sendComment, deleteComment };
+  const appendedComments = sentComments.filter((comment) => !loadedIds.has(comment.id));
+
+  function loadNextPage(): void {
+    // Another page would push the comment that was just sent off the screen.
+    if (appendedComments.length === 0) list.loadNextPage();
+  }
+
+  const comments = [...loadedComments, ...appendedComments];
+  return { ...list, comments, loadNextPage, sendComment, deleteComment };
 }
