@@ -29,12 +29,12 @@ export function ResultCard({ result }: { result: PieceResult }): ReactNode {
   );
   return (
     <LibraryCard href={`/pieces/${id}`} title={getPieceTitle(result)} thumbnail={thumbnail}>
-      <CardDetail isStrong text={describeFiring(result)} />
+      <CardDetail isStrong text={describeFiring(result)} numberOfLines={3} />
       <CardDetail text={describeLayering(layers).join('\n')} />
       <View style={styles.progress}>
         <View style={[styles.stageDot, { backgroundColor: stageColors[stage] }]} />
         <View style={styles.progressText}>
-          <CardDetail text={progressText} />
+          <CardDetail text={progressText} numberOfLines={1} />
         </View>
       </View>
     </LibraryCard>

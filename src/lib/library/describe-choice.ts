@@ -10,6 +10,7 @@ export function describeChoice(choice: Omit<LibraryChoice, 'id' | 'photoFileName
     choice.kind === 'recipe' && 'Recipe',
     choice.brand !== choice.name && choice.brand,
     choice.type && MATERIAL_TYPE_LABELS[choice.type],
-    formatConeRange(choice),
+    // No-break spaces keep the range on one line.
+    formatConeRange(choice)?.replaceAll(' ', '\u00a0'),
   ]);
 }

@@ -7,12 +7,12 @@ import type { PieceResult, ResultLayer } from './list-results';
 const INSIDE_ONLY = /^(?:inside|interior|liner)(?: only)?$/i;
 const OUTSIDE_ONLY = /^(?:outside|exterior)(?: only)?$/i;
 
-/** Returns "Speckled buff · Cone 6 · Oxidation". */
+/** Returns "Cone 6 · Oxidation · Speckled buff". */
 export function describeFiring({ clayName, cone, atmosphere }: PieceResult): string {
   return joinDetails([
-    clayName,
     cone && `Cone ${cone}`,
     atmosphere && atmosphere !== 'other' && ATMOSPHERE_LABELS[atmosphere],
+    clayName,
   ]);
 }
 

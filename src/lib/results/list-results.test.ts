@@ -96,7 +96,7 @@ describe('listResults', () => {
 });
 
 describe('describeFiring', () => {
-  it('names the clay, the cone and the atmosphere', async () => {
+  it('names the cone, the atmosphere and the clay', async () => {
     const piece = await createLayeredPiece({ clayBodyText: 'Buff' }, [{ materialId: glaze.id }]);
     await createTestStageRecord(database, piece.id, 'glazed', {
       cone: '6',
@@ -105,7 +105,7 @@ describe('describeFiring', () => {
 
     const [result] = await getResults(glaze);
 
-    expect(describeFiring(result)).toBe('Buff · Cone 6 · Oxidation');
+    expect(describeFiring(result)).toBe('Cone 6 · Oxidation · Buff');
   });
 });
 
