@@ -5,14 +5,12 @@ import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { createStylesHook, darkColors, radii, spacing } from '@/components/ui/theme';
 import type { MediaSource } from '@/lib/api/feed-api';
-import { getFrameAspectRatio } from '@/lib/feed/photo-layout';
+import { getFrameAspectRatio, type PhotoSize } from '@/lib/feed/photo-layout';
 
 import { RemotePhoto } from './remote-photo';
 
-export interface CarouselPhoto {
+export interface CarouselPhoto extends PhotoSize {
   source: MediaSource;
-  width: number;
-  height: number;
 }
 
 interface PhotoCarouselProps {

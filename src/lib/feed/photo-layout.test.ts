@@ -7,3 +7,7 @@ it.each([
 ])('getFrameAspectRatio frames a %i × %i photo at %f', (width, height, expectedRatio) => {
   expect(getFrameAspectRatio([{ width, height }])).toBe(expectedRatio);
 });
+
+it('getFrameAspectRatio frames a photo of unknown size as a square', () => {
+  expect(getFrameAspectRatio([{ width: null, height: null }])).toBe(1);
+});
