@@ -2,10 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
-import { Screen, ScreenScrollView } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
+import { EditorScreen } from '@/components/ui/editor-screen';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { navigateBack } from '@/lib/navigation/navigate-back';
 import type { NamedLayer } from '@/lib/pieces/layers/layer-fields';
@@ -42,32 +39,13 @@ export function LayerEditor({ pieceId, layer }: LayerEditorProps): ReactNode {
   }
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={layer ? 'Edit Layer' : 'New Layer'}
-          actions={
-            layer && (
-              <IconButton
-                icon="trash-outline"
-                label="Delete layer"
-                onPress={() => confirmDeletion(layer)}
-              />
-            )
-          }
-        />
-      }
-      footer={
-        <Button
-          label="Save"
-          disabled={saveMutation.isPending || saveMutation.isSuccess}
-          onPress={() => void submitForm()}
-        />
-      }
+    <EditorScreen
+      title={layer ? 'Edit Layer' : 'New Layer'}
+      deleteAction={layer && { label: 'Delete layer', onPress: () => confirmDeletion(layer) }}
+      isSaveDisabled={saveMutation.isPending || saveMutation.isSuccess}
+      onSave={() => void submitForm()}
     >
-      <ScreenScrollView>
-        <LayerFormFields control={control} />
-      </ScreenScrollView>
-    </Screen>
+      <LayerFormFields control={control} />
+    </EditorScreen>
   );
 }

@@ -3,6 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { LayerMaterialField } from '@/components/library/layer-material-field';
+import { ChipSelectField } from '@/components/ui/chip-select-field';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { buildOptions } from '@/components/ui/options';
 import { SuggestionChips } from '@/components/ui/suggestion-chips';
@@ -12,8 +13,6 @@ import { LAYER_TYPES, MATERIAL_TYPE_LABELS } from '@/lib/domain/material-types';
 import { APPLICATION_METHOD_LABELS, APPLICATION_METHODS } from '@/lib/domain/techniques';
 import type { LayerFields } from '@/lib/pieces/layers/layer-fields';
 import type { LayerFormValues } from '@/lib/pieces/layers/layer-form';
-
-import { ChipSelectField } from './chip-select-field';
 
 const TYPE_OPTIONS = buildOptions(LAYER_TYPES, MATERIAL_TYPE_LABELS);
 const METHOD_OPTIONS = buildOptions(APPLICATION_METHODS, APPLICATION_METHOD_LABELS);

@@ -2,13 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
-import { Button } from '@/components/ui/button';
 import { confirmDestructiveAction } from '@/components/ui/choice-dialog';
 import { DateField } from '@/components/ui/date-field';
+import { EditorScreen } from '@/components/ui/editor-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { IconButton } from '@/components/ui/icon-button';
-import { Screen, ScreenScrollView } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import type { Reflection } from '@/lib/database/schema';
 import { formatShortDate } from '@/lib/dates/calendar-date';
@@ -53,52 +50,35 @@ export function ReflectionEditor({ pieceId, reflection }: ReflectionEditorProps)
   }
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={reflection ? 'Edit Reflection' : 'New Reflection'}
-          actions={
-            reflection && (
-              <IconButton
-                icon="trash-outline"
-                label="Delete reflection"
-                onPress={() => confirmDeletion(reflection)}
-              />
-            )
-          }
-        />
+    <EditorScreen
+      title={reflection ? 'Edit Reflection' : 'New Reflection'}
+      deleteAction={
+        reflection && { label: 'Delete reflection', onPress: () => confirmDeletion(reflection) }
       }
-      footer={
-        <Button
-          label="Save"
-          disabled={saveMutation.isPending || saveMutation.isSuccess}
-          onPress={() => void submitForm()}
-        />
-      }
+      isSaveDisabled={saveMutation.isPending || saveMutation.isSuccess}
+      onSave={() => void submitForm()}
     >
-      <ScreenScrollView>
-        <FormTextField
-          control={control}
-          name="worked"
-          label="What worked"
-          placeholder="What would you do again?"
-          multiline
-        />
-        <FormTextField
-          control={control}
-          name="improve"
-          label="What to improve"
-          placeholder="What would you change next time?"
-          multiline
-        />
-        <Controller
-          control={control}
-          name="date"
-          render={({ field }) => (
-            <DateField label="Date" value={field.value} onChange={field.onChange} />
-          )}
-        />
-      </ScreenScrollView>
-    </Screen>
+      <FormTextField
+        control={control}
+        name="worked"
+        label="What worked"
+        placeholder="What would you do again?"
+        multiline
+      />
+      <FormTextField
+        control={control}
+        name="improve"
+        label="What to improve"
+        placeholder="What would you change next time?"
+        multiline
+      />
+      <Controller
+        control={control}
+        name="date"
+        render={({ field }) => (
+          <DateField label="Date" value={field.value} onChange={field.onChange} />
+        )}
+      />
+    </EditorScreen>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Chip, ChipGroup } from '@/components/ui/chip';
-import type { Option } from '@/components/ui/options';
-import { Text } from '@/components/ui/text';
+import { Chip, ChipGroup } from './chip';
+import type { Option } from './options';
+import { Text } from './text';
 
 interface ChipSelectFieldProps<Value extends string> {
   label: string;
