@@ -1,9 +1,12 @@
 // These behaviors depend on layout, which Jest does not compute.
 import { expect, test } from '@playwright/test';
 
-import { clickButton, clickControl, loadSampleNotebook } from './support/app';
+import { clickButton, clickControl, launchApp, loadSampleNotebook } from './support/app';
 
-test.beforeEach(({ page }) => loadSampleNotebook(page));
+test.beforeEach(async ({ page }) => {
+  await launchApp(page);
+  await loadSampleNotebook(page);
+});
 
 test('the list keeps its scroll position after Back', async ({ page }) => {
   const card = page.getByRole('button', { name: /^Ramen bowl, / });

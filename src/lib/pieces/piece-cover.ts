@@ -12,7 +12,8 @@ const newestPhotoId = new QueryBuilder()
   .from(photos)
   .where(and(eq(photos.ownerId, pieces.id), eq(photos.kind, 'photo')))
   .orderBy(desc(photos.createdAt), desc(photos.id))
-  .limit(1);
+  .limit(1)
+  .getSQL();
 
 /**
  * The media id of a piece's cover: the chosen photo, else the newest photo, else null.
@@ -20,7 +21,7 @@ const newestPhotoId = new QueryBuilder()
  */
 export const effectiveCoverId = sql<
   string | null
->`coalesce(${pieces.coverMediaId}, ${newestPhotoId})`;
+>`coalesce(${pieces.coverMediaId}, (${newestPhotoId}))`;
 
 export function setPieceCover(database: Database, pieceId: string, mediaId: string): Promise<void> {
   return database.runTransaction(async (transaction) => {

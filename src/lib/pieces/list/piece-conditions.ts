@@ -1,4 +1,4 @@
-import { and, eq, inArray, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, exists, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/sqlite-core';
 
 import { containsEveryWord, isOneOf } from '@/lib/database/conditions';
@@ -29,9 +29,12 @@ function matchesFilter(column: SQLWrapper, values: readonly string[]): SQL | und
 
 function matchesMaterialFilter(materialKeys: readonly string[]): SQL | undefined {
   if (materialKeys.length === 0) return undefined;
-  const pieceIds = new QueryBuilder()
-    .select({ pieceId: layerIndex.pieceId })
-    .from(layerIndex)
-    .where(isOneOf(layerIndex.materialKey, materialKeys));
-  return inArray(pieceIndex.pieceId, pieceIds);
+  // The unary plus makes SQLite test the piece's few layers, instead of seeking every key.
+  const hasMaterial = isOneOf(sql`+${layerIndex.materialKey}`, materialKeys);
+  return exists(
+    new QueryBuilder()
+      .select({ pieceId: layerIndex.pieceId })
+      .from(layerIndex)
+      .where(and(eq(layerIndex.pieceId, pieceIndex.pieceId), hasMaterial)),
+  );
 }
