@@ -1,6 +1,6 @@
-import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
 
-import { containsEveryWord, isOneOf } from '@/lib/database/conditions';
+import { containsEveryWord } from '@/lib/database/conditions';
 import type { Database, Executor } from '@/lib/database/database';
 import {
   decorationLayers,
@@ -71,18 +71,23 @@ async function readRecentSuggestions(
     ({ id, key }) => id ?? key,
   );
   const pickedIds = uses.flatMap(({ id }) => id ?? []);
-  const picked = await readChoices(executor, isOneOf(libraryIndex.recordId, pickedIds));
+  const typedKeys = uses.flatMap(({ id, key }) => (id === null ? key : []));
+  const { items } = await readChoices(
+    executor,
+    or(
+      inArray(libraryIndex.recordId, pickedIds),
+      and(inArray(libraryIndex.nameKey, typedKeys), suitsRole(role)),
+    ),
+  );
 
-  const suggestions: Suggestion[] = [];
-  for (const { id, name } of uses) {
-    const [choice, ...otherChoices] =
-      id === null
-        ? await findChoicesByName(executor, role, name)
-        : picked.items.filter((item) => item.id === id);
-    const isUnambiguous = choice && otherChoices.length === 0;
-    suggestions.push(isUnambiguous ? { name: choice.name, choice } : { name, choice: null });
-  }
-  return suggestions;
+  return uses.map(({ id, name, key }) => {
+    const [choice, ...otherChoices] = items.filter((item) =>
+      id === null ? normalizeText(item.name) === key : item.id === id,
+    );
+    return choice && otherChoices.length === 0
+      ? { name: choice.name, choice }
+      : { name, choice: null };
+  });
 }
 
 function readClayUses(executor: Executor): Promise<RecentUse[]> {

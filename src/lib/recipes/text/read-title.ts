@@ -72,11 +72,18 @@ function isNumberedTitle(line: ClassifiedLine, lines: ClassifiedLine[]): boolean
   const values = rows.map(({ amount }) => resolveValue(amount, [amount]) ?? 0);
   const isRestComplete = reachesOneHundred(values.slice(1));
   if (reachesOneHundred(values) && !isRestComplete) return false;
-  const index = lines.indexOf(line);
-  const isSetApart = lines[index + 1]?.kind !== 'row' && lines[index + 3]?.kind !== 'blank';
-  if (isSetApart) return true;
+  if (isSetApart(lines.slice(lines.indexOf(line) + 1))) return true;
   if (isKnownMaterial(first.ingredient) || line.cells.filter(Boolean).length > 1) return false;
   return isRestComplete || others.every((row) => isKnownMaterial(row.ingredient));
+}
+
+/** Returns true if `followingLines` start a list of their own, as they do after a title. */
+function isSetApart(followingLines: ClassifiedLine[]): boolean {
+  const [next, , third] = followingLines;
+  // A second blank line means that the whole list is double-spaced.
+  if (next?.kind === 'blank') return third?.kind !== 'blank';
+  if (next?.kind === 'heading') return next.section === 'base';
+  return next?.kind === 'cone' || next?.kind === 'header';
 }
 
 /** Returns true if the first few `values` total 100. */
