@@ -7,7 +7,6 @@ import { addDeviceAccount, listServerPosts, storeQueuedPost } from '@tests/suppo
 import { createTestPiece } from '@tests/support/test-records';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
-jest.mock('@/lib/errors/log-error');
 
 const EMAIL = 'ines@example.com';
 

@@ -9,7 +9,7 @@ import { createStylesHook, lightColors, radii, spacing } from '@/components/ui/t
 import { Touchable } from '@/components/ui/touchable';
 import type { Media } from '@/lib/database/schema';
 import { showToast } from '@/lib/feedback/toast';
-import { MAX_POST_PHOTO_COUNT } from '@/lib/sharing/post-content';
+import { MAX_POST_PHOTO_COUNT, togglePhotoId } from '@/lib/sharing/post-content';
 
 const TILE_SIZE = 96;
 
@@ -29,8 +29,8 @@ export function PhotoSelector({
   const styles = useStyles();
 
   function togglePhoto(photoId: string): void {
-    if (selectedIds.includes(photoId)) onChange(selectedIds.filter((id) => id !== photoId));
-    else if (selectedIds.length < MAX_POST_PHOTO_COUNT) onChange([...selectedIds, photoId]);
+    const newIds = togglePhotoId(selectedIds, photoId);
+    if (newIds) onChange(newIds);
     else showToast({ message: `A post can have up to ${MAX_POST_PHOTO_COUNT} photos` });
   }
 

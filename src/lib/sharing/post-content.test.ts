@@ -8,7 +8,7 @@ import {
   createTestStageRecord,
 } from '@tests/support/test-records';
 
-import { buildPostContent } from './post-content';
+import { buildPostContent, togglePhotoId } from './post-content';
 
 let database;
 
@@ -81,5 +81,17 @@ describe('buildPostContent', () => {
     const piece = await createTestPiece(database, { title: '𠮷'.repeat(301) });
 
     expect(await buildContent(piece)).toMatchObject({ pieceTitle: '𠮷'.repeat(300) });
+  });
+});
+
+describe('togglePhotoId', () => {
+  const nineIds = [...'abcdefghi'];
+
+  it.each([
+    ['appends a tenth photo', nineIds, 'j', [...nineIds, 'j']],
+    ['refuses an eleventh photo', [...nineIds, 'j'], 'k', null],
+    ['removes a photo from a full post', [...nineIds, 'j'], 'j', nineIds],
+  ])('%s', (_behavior, photoIds, photoId, expectedIds) => {
+    expect(togglePhotoId(photoIds, photoId)).toEqual(expectedIds);
   });
 });

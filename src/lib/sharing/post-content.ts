@@ -24,6 +24,12 @@ export const shareFormSchema = z.object({
 });
 export type ShareForm = z.infer<typeof shareFormSchema>;
 
+/** Returns `photoIds` with `photoId` removed or appended, or null if the post is full. */
+export function togglePhotoId(photoIds: string[], photoId: string): string[] | null {
+  if (photoIds.includes(photoId)) return photoIds.filter((id) => id !== photoId);
+  return photoIds.length < MAX_POST_PHOTO_COUNT ? [...photoIds, photoId] : null;
+}
+
 function truncateDetail(text: string | null): string | null {
   return text && [...text].slice(0, MAX_DETAIL_LENGTH).join('');
 }
