@@ -1,6 +1,7 @@
 from collections.abc import Callable
 
 from celery import Celery
+from celery.beat import ScheduleEntry, Scheduler
 from flask import Flask, current_app
 from kombu.exceptions import KombuError
 from sqlalchemy.exc import SQLAlchemyError
@@ -19,6 +20,17 @@ INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
 }
 
 
+class ReconnectingScheduler(Scheduler):
+    """Beat's in-memory scheduler, publishing through the connection pool.
+
+    The pool replaces a failed connection. Beat's own producer never recovers from a database
+    outage, because the SQLAlchemy broker does not roll back its failed transaction.
+    """
+
+    def apply_entry(self, entry: ScheduleEntry, producer: object = None) -> None:
+        super().apply_entry(entry, producer=None)
+
+
 def init_celery(app: Flask, settings: Settings) -> None:
     celery = Celery("wareboard", set_as_current=False)
     celery.conf.update(
@@ -27,10 +39,8 @@ def init_celery(app: Flask, settings: Settings) -> None:
         broker_connection_max_retries=None,
         broker_pool_limit=2,
         task_ignore_result=True,
-        task_publish_retry=False,
         worker_enable_remote_control=False,
-        # The intervals are short, so beat needs no state file.
-        beat_scheduler="celery.beat:Scheduler",
+        beat_scheduler=f"{__name__}:ReconnectingScheduler",
         beat_schedule={
             job.__name__: {"task": job.__name__, "schedule": interval_seconds}
             for job, interval_seconds in INTERVAL_SECONDS_BY_JOB.items()

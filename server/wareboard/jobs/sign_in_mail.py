@@ -24,7 +24,9 @@ def send_pending_codes() -> None:
         except RecipientRejectedError as error:
             logger.warning("Sign-in code not delivered: %s", error)
         except OSError:
-            set_send_after(email, code, func.now() + RETRY_DELAY)
+            # The delay grows with the age of the request.
+            backoff = (func.now() - SignInCode.requested_at) * 0.1
+            set_send_after(email, code, func.now() + func.greatest(RETRY_DELAY, backoff))
             raise
         set_send_after(email, code, None)
 
