@@ -3,9 +3,9 @@
 from collections.abc import Mapping
 
 from apiflask import APIFlask, HTTPError
-from flask import Response, current_app, jsonify
+from flask import Response, current_app, jsonify, request
 from sqlalchemy import exc
-from werkzeug.exceptions import HTTPException, NotFound
+from werkzeug.exceptions import HTTPException, NotFound, RequestEntityTooLarge
 
 from wareboard.schemas.errors import ErrorBody, ErrorCode
 
@@ -72,6 +72,13 @@ def handle_unknown_path(_error: NotFound) -> Response:
     )
 
 
+def handle_oversized_body(_error: RequestEntityTooLarge) -> Response:
+    return build_error_response(
+        ErrorCode.PAYLOAD_TOO_LARGE,
+        f"the body is too large; this route accepts at most {request.max_content_length} bytes",
+    )
+
+
 def handle_http_exception(error: HTTPException) -> Response:
     status = error.code or 500
     code = GENERIC_CODE_BY_STATUS.get(status, ErrorCode.MALFORMED_REQUEST)
@@ -90,6 +97,7 @@ def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPError, handle_validation_error)
     app.register_error_handler(NotFound, handle_unknown_path)
+    app.register_error_handler(RequestEntityTooLarge, handle_oversized_body)
     app.register_error_handler(HTTPException, handle_http_exception)
     app.register_error_handler(exc.OperationalError, handle_database_outage)
     app.register_error_handler(exc.TimeoutError, handle_database_outage)

@@ -72,10 +72,15 @@ def convert_to_jpeg_mode(image: Image.Image) -> Image.Image:
         return image
     mode = "L" if image.mode in ("1", "L", "LA") else "RGB"
     if image.has_transparency_data:
-        foreground = image.convert(f"{mode}A")
+        foreground = ensure_mode(image, f"{mode}A")
         background = Image.new(mode, image.size, "white")
         background.paste(foreground, mask=foreground)
         return background
+    return ensure_mode(image, mode)
+
+
+def ensure_mode(image: Image.Image, mode: str) -> Image.Image:
+    """Unlike convert(), does not copy an image that already has `mode`."""
     return image if image.mode == mode else image.convert(mode)
 
 

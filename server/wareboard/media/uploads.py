@@ -1,6 +1,6 @@
 import os
 from datetime import timedelta
-from threading import BoundedSemaphore
+from threading import Lock
 from typing import IO
 from uuid import UUID, uuid4
 
@@ -19,8 +19,8 @@ MAX_FILE_BYTES = 15 * 1024 * 1024
 UNATTACHED_LIFETIME = timedelta(days=7)
 INCOMPLETE_UPLOAD_LIFETIME = timedelta(hours=1)
 
-# Bounds the memory of a process: a decoded 50-megapixel image takes 200 MB.
-decoder_semaphore = BoundedSemaphore(2)
+# Bounds the memory of a process: decoding a 50-megapixel image takes up to 600 MB.
+decoder_lock = Lock()
 
 
 def store_upload(stream: IO[bytes], owner_id: UUID) -> Media:
@@ -56,7 +56,7 @@ def store_upload(stream: IO[bytes], owner_id: UUID) -> Media:
 
 def reencode_in_thread(stream: IO[bytes]) -> EncodedImage:
     """Uses a native thread, because image work would block gevent's event loop."""
-    with decoder_semaphore:
+    with decoder_lock:
         # wrap_errors returns the ApiError. gevent would log a raised one as a crash.
         result: EncodedImage | ApiError = gevent.get_hub().threadpool.apply(
             wrap_errors((ApiError,), reencode_image), (stream,)
