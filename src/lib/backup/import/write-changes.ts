@@ -5,6 +5,7 @@ import { splitIntoChunks } from '@/lib/collections/arrays';
 import { isOneOf } from '@/lib/database/conditions';
 import type { Executor } from '@/lib/database/database';
 import { ROWS_PER_STATEMENT } from '@/lib/database/insert-rows';
+import { layerIndex } from '@/lib/database/schema';
 import { reindexLibrary } from '@/lib/library-index/reindex-library';
 import { reindexAllPieces } from '@/lib/piece-index/reindex-pieces';
 
@@ -44,6 +45,8 @@ export async function writeChanges(
     await transaction.delete(BACKUP_TABLES[name]).where(isOneOf(getKeyColumn(name), keys));
   }
 
+  // Reindexing clears these rows by piece, and a backup may assign a layer to another piece.
+  await transaction.delete(layerIndex);
   await reindexLibrary(transaction);
   await reindexAllPieces(transaction);
 }

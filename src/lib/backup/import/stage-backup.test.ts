@@ -1,0 +1,103 @@
+import fs from 'node:fs';
+
+import { createPickedFile } from '@dev/fakes/backup/node-pickers';
+import { buildFullRecords, buildMedia, buildPiece } from '@tests/support/backup-records';
+import { addPrefix, readZipEntries, writeZipEntries } from '@tests/support/backup-zipfile';
+import {
+  createBackupNotebook,
+  exportNotebook,
+  exportRecords,
+  importArchive,
+  listTemporaryFiles,
+  snapshotNotebook,
+} from '@tests/support/test-backup';
+
+import { MAX_FAST_SELECTION_SIZE, stageBackup } from './stage-backup';
+
+let entries;
+let expectedSnapshot;
+let notebook;
+
+beforeAll(async () => {
+  const source = await createBackupNotebook(buildFullRecords());
+  entries = readZipEntries(await exportNotebook(source));
+  expectedSnapshot = await snapshotNotebook(source);
+});
+
+beforeEach(async () => {
+  notebook = await createBackupNotebook();
+});
+
+function writeReformattedArchive(reformat) {
+  const indentedJson = JSON.stringify(JSON.parse(entries['data.json']), null, 2);
+  return writeZipEntries({ ...entries, 'data.json': reformat(indentedJson) });
+}
+
+function writeFinderArchive() {
+  return writeZipEntries({
+    'My backup/': '',
+    'My backup/.DS_Store': 'finder',
+    '__MACOSX/My backup/._data.json': 'resource fork',
+    ...addPrefix(entries, 'My backup/'),
+  });
+}
+
+describe('an archive that Python zipped again', () => {
+  it.each([
+    ['uncompressed', () => writeZipEntries(entries)],
+    ['compressed', () => writeZipEntries(entries, { isCompressed: true })],
+    ['in ZIP64 format', () => writeZipEntries(entries, { isZip64: true })],
+    ['renamed', () => writeZipEntries(entries, { name: 'my pots (1)' })],
+    ['in an enclosing directory', () => writeZipEntries(addPrefix(entries, 'Töpfe 100% #2/'))],
+    ['in two enclosing directories', () => writeZipEntries(addPrefix(entries, 'backup/backup/'))],
+    ['with the files that Finder adds', writeFinderArchive],
+    ['with a deeper data.json', () => writeZipEntries({ 'old/data.json': '{}', ...entries })],
+    ['with an edited pieces.csv', () => writeZipEntries({ ...entries, 'pieces.csv': 'a;b' })],
+    ['with indented JSON', () => writeReformattedArchive((json) => json)],
+    ['with CRLF line ends', () => writeReformattedArchive((json) => json.replaceAll('\n', '\r\n'))],
+    ['with a byte order mark', () => writeReformattedArchive((json) => `\uFEFF${json}`)],
+  ])('imports identically %s', async (_description, writeArchive) => {
+    await importArchive(notebook, writeArchive());
+
+    expect(await snapshotNotebook(notebook)).toEqual(expectedSnapshot);
+  });
+});
+
+describe('stageBackup', () => {
+  it('extracts only data.json and the files that it names', async () => {
+    const archivePath = writeZipEntries({ ...entries, 'extra.jpg': 'extra' });
+
+    await stageBackup(notebook, createPickedFile(archivePath));
+
+    expect(listTemporaryFiles(notebook).filter((path) => path.includes('.')).sort()).toEqual([
+      'import/contents/data.json',
+      'import/contents/photo-1.jpg',
+      'import/contents/photo-2.jpg',
+      'import/contents/video-1.mp4',
+    ]);
+  });
+
+  it('extracts a large archive that has no extra files without a selection', async () => {
+    const media = Array.from({ length: MAX_FAST_SELECTION_SIZE + 1 }, (_, index) =>
+      buildMedia({ id: `photo-${index}`, sizeBytes: 1 }),
+    );
+    const archivePath = await exportRecords({ pieces: [buildPiece()], media });
+    const extractEntries = jest.spyOn(notebook.archiver, 'extractEntries');
+
+    await stageBackup(notebook, createPickedFile(archivePath));
+
+    const [, , options] = extractEntries.mock.lastCall;
+    expect(options.entryPaths).toBeUndefined();
+  });
+
+  it.each([
+    ['keeps the file of the user', false],
+    ['consumes the copy that the picker made', true],
+  ])('%s', async (_description, isTemporaryCopy) => {
+    const archivePath = writeZipEntries(entries);
+
+    await stageBackup(notebook, { ...createPickedFile(archivePath), isTemporaryCopy });
+
+    expect(fs.existsSync(archivePath)).toBe(!isTemporaryCopy);
+  });
+});
