@@ -51,7 +51,9 @@ describe('Import', () => {
   it.each([/^Import from file/, /^Restore/])('previews the backup after %s', async (buttonName) => {
     await chooseFile(archivePath, buttonName);
 
-    expect(await screen.findByText(/^2 pieces · 2 photos · 1 video · 2 materials/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/^2 pieces · 2 photos · 1 video · 2 materials/),
+    ).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: /^Merge\. Adds 1 piece/ })).toBeChecked();
   });
 
@@ -122,7 +124,10 @@ describe('Import', () => {
   it.each([
     ['This isn’t a Wareboard backup', () => writeTemporaryFile('%PDF-1.7')],
     ['This backup is incomplete or damaged', () => writeTemporaryFile('PK\x03\x04')],
-    ['This backup is from a newer version', () => writeZipEntries({ 'data.json': '{"manifest":{"version":2}}' })],
+    [
+      'This backup is from a newer version',
+      () => writeZipEntries({ 'data.json': '{"manifest":{"version":2}}' }),
+    ],
   ])('refuses with "%s" and says that nothing changed', async (title, writeFile) => {
     await chooseFile(writeFile());
 

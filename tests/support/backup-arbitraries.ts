@@ -31,9 +31,14 @@ function generateIds(prefix) {
 
 /** Generates notebooks with valid references. Each `updatedAt` is one of `updateTimes`. */
 export function generateNotebookRecords(updateTimes) {
-  const timestamps = { createdAt: fc.constant(EARLIER), updatedAt: fc.constantFrom(...updateTimes) };
+  const timestamps = {
+    createdAt: fc.constant(EARLIER),
+    updatedAt: fc.constantFrom(...updateTimes),
+  };
   const generateRows = (keys, fields, keyName = 'id') =>
-    fc.tuple(...keys.map((key) => fc.record({ [keyName]: fc.constant(key), ...fields, ...timestamps })));
+    fc.tuple(
+      ...keys.map((key) => fc.record({ [keyName]: fc.constant(key), ...fields, ...timestamps })),
+    );
 
   return fc
     .tuple(...['folder', 'material', 'recipe', 'idea', 'piece', 'child'].map(generateIds))
@@ -47,14 +52,29 @@ export function generateNotebookRecords(updateTimes) {
         ...buildOwnerMedia('inspiration', inspirationIds.slice(0, 1)),
       ];
       const generateStageRows = (fields) =>
-        fc.subarray(pieceIds).chain((keys) => generateRows(keys, { ...stageFields, ...fields }, 'pieceId'));
+        fc
+          .subarray(pieceIds)
+          .chain((keys) => generateRows(keys, { ...stageFields, ...fields }, 'pieceId'));
       const libraryFields = { minCone: cone, maxCone: cone, notes: text };
 
       return fc.record({
         folders: generateRows(folderIds, { name: string }),
-        materials: generateRows(materialIds, { ...libraryFields, brand: text, product: text, type: pickOrNull(MATERIAL_TYPES) }),
-        recipes: generateRows(recipeIds, { ...libraryFields, name: text, lines: fc.array(recipeLine) }),
-        inspirations: generateRows(inspirationIds, { text, tags: fc.subarray(['slip', 'Émail']), savedPostId: text }),
+        materials: generateRows(materialIds, {
+          ...libraryFields,
+          brand: text,
+          product: text,
+          type: pickOrNull(MATERIAL_TYPES),
+        }),
+        recipes: generateRows(recipeIds, {
+          ...libraryFields,
+          name: text,
+          lines: fc.array(recipeLine),
+        }),
+        inspirations: generateRows(inspirationIds, {
+          text,
+          tags: fc.subarray(['slip', 'Émail']),
+          savedPostId: text,
+        }),
         media: fc.constant(media),
         pieces: generateRows(pieceIds, {
           pieceNumber: fc.integer({ min: 1, max: 9 }),
@@ -68,7 +88,11 @@ export function generateNotebookRecords(updateTimes) {
           status: fc.constantFrom(...PIECE_STATUSES),
           coverMediaId: pickOrNull(media.map((row) => row.id)),
         }),
-        formedData: generateStageRows({ ...size, method: pickOrNull(FORMING_METHODS), wetWeightG: measurement }),
+        formedData: generateStageRows({
+          ...size,
+          method: pickOrNull(FORMING_METHODS),
+          wetWeightG: measurement,
+        }),
         trimmedData: generateStageRows({ ...size, weightG: measurement }),
         bisqueData: generateStageRows({ cone }),
         glazeFiringData: generateStageRows({ cone, atmosphere: pickOrNull(ATMOSPHERES) }),
@@ -85,7 +109,12 @@ export function generateNotebookRecords(updateTimes) {
           location: text,
           notes: text,
         }),
-        reflections: generateRows(childIds, { pieceId, worked: text, improve: text, date: fc.constant('2026-01-01') }),
+        reflections: generateRows(childIds, {
+          pieceId,
+          worked: text,
+          improve: text,
+          date: fc.constant('2026-01-01'),
+        }),
       });
     });
 }

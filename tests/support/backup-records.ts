@@ -57,7 +57,12 @@ export function buildMedia({ id = 'photo-1', ...fields } = {}) {
 }
 
 export function buildBisqueRecord(fields = {}) {
-  return { pieceId: 'piece-1', ...buildNullFields('date', 'notes', 'cone'), ...timestamps, ...fields };
+  return {
+    pieceId: 'piece-1',
+    ...buildNullFields('date', 'notes', 'cone'),
+    ...timestamps,
+    ...fields,
+  };
 }
 
 export function buildLayer(fields = {}) {

@@ -22,7 +22,9 @@ with zipfile.ZipFile(sys.argv[1], "w", compression) as archive:
 `;
 
 function mapValues(object, convertValue) {
-  return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, convertValue(value)]));
+  return Object.fromEntries(
+    Object.entries(object).map(([key, value]) => [key, convertValue(value)]),
+  );
 }
 
 /** Returns each entry's content by its name. It throws if an entry fails its CRC check. */
@@ -43,5 +45,7 @@ export function writeZipEntries(entries, options = {}) {
 }
 
 export function addPrefix(entries, prefix) {
-  return Object.fromEntries(Object.entries(entries).map(([name, content]) => [prefix + name, content]));
+  return Object.fromEntries(
+    Object.entries(entries).map(([name, content]) => [prefix + name, content]),
+  );
 }

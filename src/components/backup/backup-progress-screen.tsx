@@ -46,17 +46,7 @@ export function BackupProgressScreen({
   useEffect(() => closeChoiceDialog, []);
 
   return (
-    <Screen
-      header={<ScreenHeader title={DIRECTION_TITLES[direction]} />}
-      footer={
-        <Button
-          variant="neutral"
-          label={isCanceling ? 'Stopping' : 'Cancel'}
-          isLoading={isCanceling}
-          onPress={cancel}
-        />
-      }
-    >
+    <Screen header={<ScreenHeader title={DIRECTION_TITLES[direction]} />}>
       <ScreenScrollView contentContainerStyle={styles.content}>
         <View style={styles.heading}>
           <WareboardIllustration />
@@ -68,6 +58,13 @@ export function BackupProgressScreen({
           </Text>
         </View>
         <StepList steps={steps} progress={progress} />
+        {/* Not in the footer, where a late tap would confirm the screen that follows. */}
+        <Button
+          variant="neutral"
+          label={isCanceling ? 'Stopping' : 'Cancel'}
+          isLoading={isCanceling}
+          onPress={cancel}
+        />
       </ScreenScrollView>
     </Screen>
   );

@@ -5,17 +5,18 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { createStylesHook, radii, spacing, typography } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/touchable';
+import type { ModeDescription } from '@/lib/backup/text/describe-import';
 
 interface ImportModeOptionProps {
   title: string;
-  description: string;
+  description: ModeDescription;
   isSelected: boolean;
   onSelect: () => void;
 }
 
 export function ImportModeOption({
   title,
-  description,
+  description: { lines, warningLines },
   isSelected,
   onSelect,
 }: ImportModeOptionProps): ReactNode {
@@ -24,7 +25,7 @@ export function ImportModeOption({
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${title}. ${description}`}
+      aria-label={[title, ...lines, ...warningLines].join('. ')}
       onPress={onSelect}
       style={[styles.option, isSelected && styles.selectedOption]}
     >
@@ -35,9 +36,16 @@ export function ImportModeOption({
       />
       <View style={styles.text}>
         <Text variant="heading">{title}</Text>
-        <Text variant="label" color="textSecondary" style={styles.description}>
-          {description}
-        </Text>
+        {lines.map((line) => (
+          <Text key={line} variant="label" color="textSecondary" style={styles.line}>
+            {line}
+          </Text>
+        ))}
+        {warningLines.map((line) => (
+          <Text key={line} variant="label" color="error">
+            {line}
+          </Text>
+        ))}
       </View>
     </Touchable>
   );
@@ -56,5 +64,5 @@ const useStyles = createStylesHook((colors) => ({
   // The padding offsets the thicker border, so that the text does not reflow.
   selectedOption: { padding: spacing.lg - 1, borderWidth: 2, borderColor: colors.primary },
   text: { flex: 1, gap: 2 },
-  description: { fontFamily: typography.body.fontFamily },
+  line: { fontFamily: typography.body.fontFamily },
 }));

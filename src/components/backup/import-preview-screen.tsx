@@ -99,7 +99,7 @@ function BackupHeading({ preview }: { preview: ImportPreview }): ReactNode {
         Backup from {formatExportDate(exportedAt)}
       </Text>
       <Text variant="caption" color="textSecondary" style={styles.contents}>
-        {formatContentsLine(contents, ['photo', 'video', 'material', 'recipe', 'inspiration'])}
+        {formatContentsLine(contents, ['photo', 'video', 'material', 'recipe'])}
       </Text>
       {missingMedia.fileCount === 0 ? (
         <StatusLine icon="checkmark-circle" color="success" label="Every file is intact" />

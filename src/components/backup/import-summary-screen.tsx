@@ -39,7 +39,7 @@ export function ImportSummaryScreen({ effects, preview }: ImportSummaryScreenPro
           icon="checkmark-circle"
           color="success"
           title="Import complete"
-          message={`Your backup from ${formatExportDate(exportedAt)} is in your notebook.`}
+          message={`From your backup of ${formatExportDate(exportedAt)}`}
         />
         <ListGroup>
           <ListRow icon="add-circle-outline" title="Added" subtitle={formatEffect(added)} />

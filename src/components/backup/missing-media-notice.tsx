@@ -13,7 +13,7 @@ export function MissingMediaNotice({ fileCount, ownerNames }: MissingMedia): Rea
     <>
       <Banner
         tone="warning"
-        message={`${formatMediaFileCount(fileCount)} had already been lost when this backup was made. Everything else is in it.`}
+        message={`${formatMediaFileCount(fileCount)} went missing before this backup was made. It holds everything else.`}
       />
       <NameList title="Missing a photo or video" items={ownerNames.map((name) => ({ name }))} />
     </>

@@ -97,7 +97,9 @@ describe('backup properties', () => {
       fc.asyncProperty(generateDamagedBytes(archiveBytes), async (damagedBytes) => {
         const notebook = await createBackupNotebook(localRecords);
 
-        const [{ status }] = await Promise.allSettled([importArchive(notebook, writeTemporaryFile(damagedBytes))]);
+        const [{ status }] = await Promise.allSettled([
+          importArchive(notebook, writeTemporaryFile(damagedBytes)),
+        ]);
 
         statuses.add(status);
         expect(await snapshotNotebook(notebook)).toEqual(snapshotsByStatus[status]);

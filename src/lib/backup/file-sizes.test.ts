@@ -8,7 +8,9 @@ describe('pollFileSize', () => {
     const getFileSize = jest.fn().mockResolvedValueOnce(null).mockResolvedValue(500);
     const onSize = jest.fn();
 
-    await pollFileSize({ getFileSize }, 'cache/a.zip', onSize, () => jest.advanceTimersByTimeAsync(500));
+    await pollFileSize({ getFileSize }, 'cache/a.zip', onSize, () =>
+      jest.advanceTimersByTimeAsync(500),
+    );
     await jest.advanceTimersByTimeAsync(500);
 
     expect(onSize.mock.calls).toEqual([[0], [500]]);

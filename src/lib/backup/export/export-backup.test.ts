@@ -34,7 +34,13 @@ describe('the exported archive, as Python reads it', () => {
 
     const entries = readZipEntries(await exportNotebook(notebook));
 
-    expect(Object.keys(entries)).toEqual(['data.json', 'pieces.csv', 'photo-1.jpg', 'photo-2.jpg', 'video-1.mp4']);
+    expect(Object.keys(entries)).toEqual([
+      'data.json',
+      'pieces.csv',
+      'photo-1.jpg',
+      'photo-2.jpg',
+      'video-1.mp4',
+    ]);
   });
 
   it('holds the manifest and every record in data.json', async () => {
@@ -69,7 +75,10 @@ describe('the exported archive, as Python reads it', () => {
 
     const entries = readZipEntries(await exportNotebook(notebook));
 
-    expect(JSON.parse(entries['data.json']).manifest.missingMediaIds).toEqual(['photo-1', 'photo-2']);
+    expect(JSON.parse(entries['data.json']).manifest.missingMediaIds).toEqual([
+      'photo-1',
+      'photo-2',
+    ]);
     expect(Object.keys(entries)).toEqual(['data.json', 'pieces.csv', 'video-1.mp4']);
   });
 });
@@ -102,15 +111,20 @@ describe('exportToDirectory', () => {
     jest.spyOn(notebook.fileStore, 'getFreeBytes').mockResolvedValue(RESERVED_BYTES + 100);
     const writeText = jest.spyOn(notebook.fileStore, 'writeText');
 
-    await expect(exportToDirectory(notebook, pickedDirectory)).rejects.toMatchObject({ code: 'no_space' });
+    await expect(exportToDirectory(notebook, pickedDirectory)).rejects.toMatchObject({
+      code: 'no_space',
+    });
     expect(writeText).not.toHaveBeenCalled();
   });
 
   it('saves nothing if the archiver silently skips a file', async () => {
     const { createArchive } = notebook.archiver;
-    notebook.archiver.createArchive = (paths, ...rest) => createArchive(paths.slice(0, -1), ...rest);
+    notebook.archiver.createArchive = (paths, ...rest) =>
+      createArchive(paths.slice(0, -1), ...rest);
 
-    await expect(exportToDirectory(notebook, pickedDirectory)).rejects.toThrow('video-1.mp4 is missing');
+    await expect(exportToDirectory(notebook, pickedDirectory)).rejects.toThrow(
+      'video-1.mp4 is missing',
+    );
     expect(fs.readdirSync(outputDirectory)).toEqual([]);
   });
 
@@ -118,22 +132,32 @@ describe('exportToDirectory', () => {
     const { saveCopy } = pickedDirectory;
     pickedDirectory.saveCopy = async (source) => (await saveCopy(source)) - 1;
 
-    await expect(exportToDirectory(notebook, pickedDirectory)).rejects.toMatchObject({ code: 'save_failed' });
+    await expect(exportToDirectory(notebook, pickedDirectory)).rejects.toMatchObject({
+      code: 'save_failed',
+    });
     expect(fs.readdirSync(outputDirectory)).toEqual([]);
   });
 
   it('reports a lack of space if the copy fails on a full phone', async () => {
-    jest.spyOn(notebook.fileStore, 'getFreeBytes').mockResolvedValueOnce(Infinity).mockResolvedValue(0);
+    jest
+      .spyOn(notebook.fileStore, 'getFreeBytes')
+      .mockResolvedValueOnce(Infinity)
+      .mockResolvedValue(0);
     jest.spyOn(pickedDirectory, 'saveCopy').mockRejectedValue(new Error('ENOSPC'));
 
-    await expect(exportToDirectory(notebook, pickedDirectory)).rejects.toMatchObject({ code: 'no_space' });
+    await expect(exportToDirectory(notebook, pickedDirectory)).rejects.toMatchObject({
+      code: 'no_space',
+    });
   });
 
   it.each(['read', 'pack', 'verify', 'save'])('leaves no file if canceled in %s', async (step) => {
     const controller = new AbortController();
     const onProgress = (currentStep) => currentStep === step && controller.abort();
 
-    const result = exportToDirectory({ ...notebook, signal: controller.signal, onProgress }, pickedDirectory);
+    const result = exportToDirectory(
+      { ...notebook, signal: controller.signal, onProgress },
+      pickedDirectory,
+    );
 
     await expect(result).rejects.toMatchObject({ code: 'canceled' });
     expect([...fs.readdirSync(outputDirectory), ...listTemporaryFiles(notebook)]).toEqual([]);
@@ -141,7 +165,8 @@ describe('exportToDirectory', () => {
 
   it('runs two simultaneous exports one after the other', async () => {
     const taskNames = [];
-    const startExport = (name) => exportNotebook({ ...notebook, onProgress: () => taskNames.push(name) });
+    const startExport = (name) =>
+      exportNotebook({ ...notebook, onProgress: () => taskNames.push(name) });
 
     await Promise.all([startExport('a'), startExport('b')]);
 

@@ -32,7 +32,9 @@ describe('parseBackupData', () => {
   it('refuses text in a legacy encoding instead of misreading it', () => {
     const json = encodeWithValue('pieces.0.title', 'Café').toString();
 
-    expect(() => parseBackupData(Buffer.from(json, 'latin1'))).toThrow(matchError('damaged', 'UTF-8'));
+    expect(() => parseBackupData(Buffer.from(json, 'latin1'))).toThrow(
+      matchError('damaged', 'UTF-8'),
+    );
   });
 
   it.each([
@@ -48,7 +50,9 @@ describe('parseBackupData', () => {
     ['media.0.fileName', '../photo-1.jpg'],
     ['recipes.0.lines.0.amount', '30'],
   ])('names %s when its value is %p', (path, value) => {
-    expect(() => parseBackupData(encodeWithValue(path, value))).toThrow(matchError('damaged', path));
+    expect(() => parseBackupData(encodeWithValue(path, value))).toThrow(
+      matchError('damaged', path),
+    );
   });
 
   it.each([
@@ -56,7 +60,9 @@ describe('parseBackupData', () => {
     ['pieces.1.id', 'piece-1', 'duplicate key piece-1'],
     ['media.0.fileName', 'photo-2.jpg', 'invalid fileName photo-2.jpg'],
   ])('refuses the inconsistent %s %p', (path, value, message) => {
-    expect(() => parseBackupData(encodeWithValue(path, value))).toThrow(matchError('damaged', message));
+    expect(() => parseBackupData(encodeWithValue(path, value))).toThrow(
+      matchError('damaged', message),
+    );
   });
 
   it.each([
@@ -77,7 +83,9 @@ describe('parseBackupData', () => {
   });
 
   it('converts a timestamp with an offset to UTC', () => {
-    const data = parseBackupData(encodeWithValue('pieces.0.updatedAt', '2026-03-01T12:00:00+02:00'));
+    const data = parseBackupData(
+      encodeWithValue('pieces.0.updatedAt', '2026-03-01T12:00:00+02:00'),
+    );
 
     expect(data.pieces[0].updatedAt).toBe('2026-03-01T10:00:00.000Z');
   });

@@ -36,7 +36,9 @@ describe('backup coverage', () => {
     const rows = buildFullRecords()[name];
     const columnNames = Object.keys(getTableColumns(BACKUP_TABLES[name]));
 
-    const blankColumns = columnNames.filter((column) => rows.every((row) => (row[column] ?? null) === null));
+    const blankColumns = columnNames.filter((column) =>
+      rows.every((row) => (row[column] ?? null) === null),
+    );
 
     expect(blankColumns).toEqual([]);
   });

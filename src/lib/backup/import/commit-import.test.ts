@@ -119,7 +119,10 @@ describe('commitImport', () => {
 
   it('with merge, keeps a newer record that was written after the preview', async () => {
     const notebook = await createBackupNotebook();
-    const { backup } = await prepareImport(notebook, createPickedFile(await exportRecords(incoming)));
+    const { backup } = await prepareImport(
+      notebook,
+      createPickedFile(await exportRecords(incoming)),
+    );
     const newerPiece = buildPiece({ title: 'Renamed', updatedAt: LATER });
     await writeRecords(notebook, { pieces: [newerPiece] });
 

@@ -47,7 +47,13 @@ describe.each(['merge', 'replace'])('an interrupted %s', (mode) => {
       expect(faultIndexes).not.toHaveLength(0);
 
       for (const faultIndex of faultIndexes) {
-        const { notebook, outcome } = await importWithFault({ localRecords, archivePath, mode, fault, faultIndex });
+        const { notebook, outcome } = await importWithFault({
+          localRecords,
+          archivePath,
+          mode,
+          fault,
+          faultIndex,
+        });
 
         expect(outcome).toBe(expectedOutcome);
         expect(await snapshotNotebook(notebook)).toEqual(snapshots[expectedState]);
@@ -70,7 +76,11 @@ describe.each(['merge', 'replace'])('an interrupted %s', (mode) => {
       if (currentStep === step && fraction >= minFraction) controller.abort();
     };
 
-    const result = importArchive({ ...notebook, signal: controller.signal, onProgress }, archivePath, mode);
+    const result = importArchive(
+      { ...notebook, signal: controller.signal, onProgress },
+      archivePath,
+      mode,
+    );
 
     await expect(result).rejects.toMatchObject({ code: 'canceled' });
     expect(await snapshotNotebook(notebook)).toEqual(snapshots.old);

@@ -19,7 +19,10 @@ describe('mergeRecords', () => {
     const local = buildPiece({ id: 'local' });
     const incoming = buildPiece({ id: 'incoming' });
 
-    expect(mergeRows({ pieces: [local] }, { pieces: [incoming] }).pieces).toEqual([local, incoming]);
+    expect(mergeRows({ pieces: [local] }, { pieces: [incoming] }).pieces).toEqual([
+      local,
+      incoming,
+    ]);
   });
 
   it.each([
@@ -81,7 +84,10 @@ describe('mergeRecords', () => {
     ])('restores the %s of an unedited piece', (field, unlinkedFields) => {
       const incoming = buildPiece({ [field]: 'deleted-id' });
 
-      const { pieces } = mergeRows({ pieces: [buildPiece(unlinkedFields)] }, { pieces: [incoming] });
+      const { pieces } = mergeRows(
+        { pieces: [buildPiece(unlinkedFields)] },
+        { pieces: [incoming] },
+      );
 
       expect(pieces).toEqual([incoming]);
     });

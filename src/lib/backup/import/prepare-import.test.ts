@@ -20,7 +20,10 @@ import { describeMerge, describeReplace } from '../text/describe-import';
 import { discardImport, hasLocalOnlyData } from './prepare-import';
 
 async function previewRecords(localRecords, incomingRecords) {
-  return previewArchive(await createBackupNotebook(localRecords), await exportRecords(incomingRecords));
+  return previewArchive(
+    await createBackupNotebook(localRecords),
+    await exportRecords(incomingRecords),
+  );
 }
 
 describe('prepareImport', () => {
@@ -52,18 +55,26 @@ describe('prepareImport', () => {
     });
 
     it('states what Merge would do', () => {
-      expect(describeMerge(preview)).toBe(
-        'Adds 2 pieces. Updates 1 piece. Moves 1 piece back a stage. ' +
-          'Keeps your newer changes to 1 piece. Removes nothing.',
-      );
+      expect(describeMerge(preview)).toEqual({
+        lines: [
+          'Adds 2 pieces',
+          'Updates 1 piece',
+          'Keeps your newer changes to 1 piece',
+          'Removes nothing',
+        ],
+        warningLines: ['Moves 1 piece back a stage'],
+      });
     });
 
     it('states what Replace would do', () => {
-      expect(describeReplace(preview)).toBe(
-        'Makes this phone match the backup. Adds 2 pieces. Updates 2 pieces. ' +
-          'Moves 1 piece back a stage. Undoes your newer changes to 1 piece. ' +
-          'Removes 1 piece found only on this phone.',
-      );
+      expect(describeReplace(preview)).toEqual({
+        lines: ['Makes this phone match the backup', 'Adds 2 pieces', 'Updates 2 pieces'],
+        warningLines: [
+          'Moves 1 piece back a stage',
+          'Undoes your newer changes to 1 piece',
+          'Removes 1 piece',
+        ],
+      });
     });
 
     it('names the pieces that Replace would remove', () => {
@@ -115,7 +126,9 @@ describe('hasLocalOnlyData', () => {
     ['a stage record', { bisqueData: [buildBisqueRecord({ notes: 'Top shelf' })] }],
     ['a newer recipe', { recipes: [buildRecipe({ notes: 'Runs', updatedAt: LATER })] }],
   ])('is true if only the phone has %s', async (_description, localRows) => {
-    expect(hasLocalOnlyData(await previewRecords({ ...incoming, ...localRows }, incoming))).toBe(true);
+    expect(hasLocalOnlyData(await previewRecords({ ...incoming, ...localRows }, incoming))).toBe(
+      true,
+    );
   });
 
   it.each([

@@ -69,7 +69,11 @@ describe('stageBackup', () => {
 
     await stageBackup(notebook, createPickedFile(archivePath));
 
-    expect(listTemporaryFiles(notebook).filter((path) => path.includes('.')).sort()).toEqual([
+    expect(
+      listTemporaryFiles(notebook)
+        .filter((path) => path.includes('.'))
+        .sort(),
+    ).toEqual([
       'import/contents/data.json',
       'import/contents/photo-1.jpg',
       'import/contents/photo-2.jpg',

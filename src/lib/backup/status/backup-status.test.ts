@@ -24,9 +24,24 @@ describe('isReminderDue', () => {
     [false, 'no change since an old export', buildTimestamps(100), buildExportStatus(90)],
     [false, 'a recent edit after an old export', buildTimestamps(100, 5), buildExportStatus(90)],
     [true, 'an old edit after the export', buildTimestamps(100, 31), buildExportStatus(90)],
-    [false, 'records restored from a backup', buildTimestamps(100), { restoredAt: getTimeDaysAgo(40) }],
-    [false, 'a dismissal 29 days ago', buildTimestamps(100), { reminderDismissedAt: getTimeDaysAgo(29) }],
-    [true, 'a dismissal 31 days ago', buildTimestamps(100), { reminderDismissedAt: getTimeDaysAgo(31) }],
+    [
+      false,
+      'records restored from a backup',
+      buildTimestamps(100),
+      { restoredAt: getTimeDaysAgo(40) },
+    ],
+    [
+      false,
+      'a dismissal 29 days ago',
+      buildTimestamps(100),
+      { reminderDismissedAt: getTimeDaysAgo(29) },
+    ],
+    [
+      true,
+      'a dismissal 31 days ago',
+      buildTimestamps(100),
+      { reminderDismissedAt: getTimeDaysAgo(31) },
+    ],
   ])('is %s for %s', async (expected, _description, timestamps, status) => {
     const database = await createTestDatabase();
     await createTestPiece(database, timestamps);

@@ -54,7 +54,7 @@ const FAILURE_TEXTS: Record<BackupErrorCode, FailureText> = {
   },
   import_failed: {
     title: 'The import didn’t finish',
-    message: 'Your backup file is untouched. Choose it again to have another try.',
+    message: 'Your backup file is untouched. Choose it to try again.',
   },
   export_failed: {
     title: 'The export didn’t finish',

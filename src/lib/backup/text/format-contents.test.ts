@@ -34,7 +34,7 @@ describe('formatContentsLine', () => {
   it('omits every zero count except that of pieces', () => {
     const counts = { piece: 0, photo: 2, video: 0 };
 
-    expect(formatContentsLine(counts, ['photo', 'video'])).toBe('0 pieces · 2 photos');
+    expect(formatContentsLine(counts, ['photo', 'video'])).toBe('0\u00A0pieces · 2\u00A0photos');
   });
 });
 

@@ -5,6 +5,7 @@ import dayjs from 'dayjs';
 import { CONTENT_KINDS, type ContentCounts, type ContentKind } from '../format/content-counts';
 
 const MAX_BRIEF_LIST_LENGTH = 3;
+const NO_BREAK_SPACE = '\u00A0';
 
 /** Returns "12 KB", "318 MB" or "2.1 GB", in the decimal units that phones display. */
 export function formatFileSize(sizeBytes: number): string {
@@ -28,7 +29,9 @@ export function formatExportDate(exportedAt: string): string {
 /** Returns "31 pieces · 142 photos": the piece count, then each of `otherKinds` that is not zero. */
 export function formatContentsLine(counts: ContentCounts, otherKinds: ContentKind[]): string {
   const kinds: ContentKind[] = ['piece', ...otherKinds.filter((kind) => counts[kind] > 0)];
-  return joinDetails(kinds.map((kind) => formatCount(counts[kind], kind)));
+  return joinDetails(
+    kinds.map((kind) => formatCount(counts[kind], kind).replace(' ', NO_BREAK_SPACE)),
+  );
 }
 
 /** Returns "31 pieces · 142 photos · 3 videos · 318 MB". */

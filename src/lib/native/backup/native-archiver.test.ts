@@ -31,14 +31,21 @@ function createArchive() {
 }
 
 function extractEntries(options) {
-  return nativeArchiver.extractEntries('cache/b.zip', 'cache/out', { signal: controller.signal, ...options });
+  return nativeArchiver.extractEntries('cache/b.zip', 'cache/out', {
+    signal: controller.signal,
+    ...options,
+  });
 }
 
 describe('createArchive', () => {
   it('passes percent-decoded paths and no compression', async () => {
     await createArchive();
 
-    expect(zip).toHaveBeenCalledWith(['file:///My App/documents/a.jpg'], 'file:///My App/cache/b.zip', { compressionLevel: 0 });
+    expect(zip).toHaveBeenCalledWith(
+      ['file:///My App/documents/a.jpg'],
+      'file:///My App/cache/b.zip',
+      { compressionLevel: 0 },
+    );
   });
 
   it('cancels on abort, and settles with the native call', async () => {
@@ -86,7 +93,9 @@ describe('extractEntries', () => {
   it('passes the selected entries', async () => {
     await extractEntries({ entryPaths: ['data.json'] });
 
-    expect(unzip).toHaveBeenCalledWith('file:///My App/cache/b.zip', 'file:///My App/cache/out', { entries: ['data.json'] });
+    expect(unzip).toHaveBeenCalledWith('file:///My App/cache/b.zip', 'file:///My App/cache/out', {
+      entries: ['data.json'],
+    });
   });
 
   it('forwards progress events', async () => {

@@ -26,11 +26,16 @@ function pickDirectory({ existingFiles = [], createdFiles = [], copyError }) {
 }
 
 describe('pickExportDirectory', () => {
-  it.each(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'])('returns null for %s', async (code) => {
-    Directory.pickDirectoryAsync.mockRejectedValue(Object.assign(new Error('canceled'), { code }));
+  it.each(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'])(
+    'returns null for %s',
+    async (code) => {
+      Directory.pickDirectoryAsync.mockRejectedValue(
+        Object.assign(new Error('canceled'), { code }),
+      );
 
-    expect(await pickExportDirectory()).toBeNull();
-  });
+      expect(await pickExportDirectory()).toBeNull();
+    },
+  );
 
   it('rejects with any other error', async () => {
     Directory.pickDirectoryAsync.mockRejectedValue(new Error('no activity'));
@@ -51,7 +56,10 @@ describe('saveCopy', () => {
 
   it('ignores a file that another app created meanwhile', async () => {
     const directory = await pickDirectory({
-      createdFiles: [new File('file:///out/other.pdf', 10), new File('file:///out/backup.zip', 500)],
+      createdFiles: [
+        new File('file:///out/other.pdf', 10),
+        new File('file:///out/backup.zip', 500),
+      ],
     });
 
     expect(await directory.saveCopy('cache/backup.zip')).toBe(500);
