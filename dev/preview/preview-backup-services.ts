@@ -4,7 +4,7 @@ import type { BackupServices } from '@/lib/services/backup-services';
 import type { FileStore, StoragePath } from '@/lib/services/file-store';
 import { createBrowserArchiver } from '@dev/fakes/backup/browser-archiver';
 
-/** A browser download stands in for both the directory picker and the share sheet. */
+/** A browser download replaces both the directory picker and the share sheet. */
 export function createPreviewBackupServices(fileStore: FileStore): BackupServices {
   async function downloadFile(path: StoragePath): Promise<number> {
     // A separate object URL stays valid after the exporter deletes `path`.

@@ -97,7 +97,7 @@ export function writeTemporaryFile(content, name = 'backup.zip') {
   return filePath;
 }
 
-/** Stands in for an archiver call that runs until it is canceled. */
+/** A fake archiver call that runs until it is canceled. */
 export function rejectOnAbort(signal) {
   return new Promise((_resolve, reject) => {
     signal.addEventListener('abort', () => reject(new Error('ERR_CANCELLED')));

@@ -1,6 +1,6 @@
 import { configure, ZipReader, ZipWriter, type FileEntry, type Reader } from '@zip.js/zip.js';
 
-import type { Archiver } from '@/lib/services/backup-services';
+import type { ArchiveEntry, Archiver } from '@/lib/services/backup-services';
 import type { StoragePath } from '@/lib/services/file-store';
 
 configure({ useWebWorkers: false });
@@ -17,12 +17,20 @@ export interface ZipFileAccess {
   ) => Promise<void>;
 }
 
-async function listFileEntries(reader: Reader<unknown>): Promise<FileEntry[]> {
-  const entries = await new ZipReader(reader).getEntries();
-  return entries.filter((entry) => !entry.directory);
+/** Yields one entry at a time, because zip.js allocates several kilobytes for each. */
+async function* readFileEntries(
+  reader: Reader<unknown>,
+  onProgress?: (fraction: number) => void,
+): AsyncGenerator<FileEntry> {
+  const entries = new ZipReader(reader).getEntriesGenerator({
+    onprogress: (entryCount, totalCount) => onProgress?.(entryCount / totalCount),
+  });
+  for await (const entry of entries) {
+    if (!entry.directory) yield entry;
+  }
 }
 
-/** Stands in for react-native-zip-archive, and reads and writes real zip files. */
+/** A fake of react-native-zip-archive that reads and writes real zip files. */
 export function createZipJsArchiver({ readFile, writeFile }: ZipFileAccess): Archiver {
   return {
     createArchive: (sourcePaths, archivePath, signal) =>
@@ -37,26 +45,24 @@ export function createZipJsArchiver({ readFile, writeFile }: ZipFileAccess): Arc
         await writer.close();
       }),
 
-    listEntries: async (archivePath) => {
-      const entries = await readFile(archivePath, listFileEntries);
-      return entries.map((entry) => ({
-        path: entry.filename,
-        sizeBytes: entry.uncompressedSize,
-        isEncrypted: entry.encrypted,
-      }));
-    },
+    listEntries: (archivePath) =>
+      readFile(archivePath, async (reader) => {
+        const entries: ArchiveEntry[] = [];
+        for await (const { filename, uncompressedSize, encrypted } of readFileEntries(reader)) {
+          entries.push({ path: filename, sizeBytes: uncompressedSize, isEncrypted: encrypted });
+        }
+        return entries;
+      }),
 
     extractEntries: (archivePath, directory, { entryPaths, signal, onProgress }) =>
       readFile(archivePath, async (reader) => {
         const selection = entryPaths && new Set(entryPaths);
-        const entries = await listFileEntries(reader);
-        const selectedEntries = entries.filter((entry) => selection?.has(entry.filename) ?? true);
-        for (const [index, entry] of selectedEntries.entries()) {
+        for await (const entry of readFileEntries(reader, onProgress)) {
           signal.throwIfAborted();
+          if (selection && !selection.has(entry.filename)) continue;
           await writeFile(`${directory}/${entry.filename}`, (stream) =>
             entry.getData(stream, { checkCrc32: true }),
           );
-          onProgress?.((index + 1) / selectedEntries.length);
         }
       }),
 

@@ -22,8 +22,11 @@ const ODD_DAYS = ['2026-04-01T00:00:00.000Z', '2026-04-03T00:00:00.000Z'];
 const EVEN_DAYS = ['2026-04-02T00:00:00.000Z', '2026-04-04T00:00:00.000Z'];
 const anyRecords = generateNotebookRecords(ODD_DAYS);
 
-async function readRecordsByKey({ database }) {
-  return Object.values(await database.runQuery(readRecords)).map(indexRecords);
+/** Omits the search index, whose word order depends on the order of insertion. */
+async function readContents(notebook) {
+  const records = await notebook.database.runQuery(readRecords);
+  const { files } = await snapshotNotebook(notebook);
+  return { recordsByKey: Object.values(records).map(indexRecords), files };
 }
 
 /** Generates copies of `bytes` that are truncated, or have one byte changed or one range replaced. */
@@ -47,7 +50,7 @@ describe('backup properties', () => {
 
         await importArchive(target, await exportNotebook(source), 'replace');
 
-        expect(await snapshotNotebook(target)).toEqual(await snapshotNotebook(source));
+        expect(await readContents(target)).toEqual(await readContents(source));
       }),
     ));
 
@@ -78,7 +81,7 @@ describe('backup properties', () => {
           await importArchive(first, await exportNotebook(second), 'merge');
           await importArchive(second, firstArchivePath, 'merge');
 
-          expect(await readRecordsByKey(first)).toEqual(await readRecordsByKey(second));
+          expect(await readContents(first)).toEqual(await readContents(second));
         },
       ),
     ));

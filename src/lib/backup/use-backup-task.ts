@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
 
 import { useNotebook, type Notebook } from '@/lib/notebook/notebook-context';
 import { flushPendingEdits } from '@/lib/notebook/pending-edits';

@@ -1,3 +1,4 @@
+import { CSV_FILE_NAME, DATA_FILE_NAME } from './archive-layout';
 import type { BackupData } from './backup-schema';
 import {
   ENTITY_NAMES,
@@ -6,7 +7,6 @@ import {
   PIECE_CHILD_ENTITY_NAMES,
   type EntityName,
 } from './notebook-records';
-import { CSV_FILE_NAME, DATA_FILE_NAME } from './archive-layout';
 
 type Reference = [field: string, target: EntityName, targetId: string | null];
 

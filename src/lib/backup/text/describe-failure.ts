@@ -1,7 +1,8 @@
-import { BackupError, NoSpaceError, type BackupErrorCode } from '../backup-error';
-import { MAX_DATA_FILE_BYTES, MAX_ENTRY_COUNT } from '../format/archive-layout';
-import { formatFileSize } from './format-contents';
 import { formatCount } from '@/lib/text/format-text';
+
+import { BackupError, NoSpaceError, type BackupErrorCode } from '../backup-error';
+import { formatFileSize } from './format-contents';
+import { MAX_DATA_FILE_BYTES, MAX_ENTRY_COUNT } from '../format/archive-layout';
 
 export type BackupDirection = 'export' | 'import';
 

@@ -1,12 +1,12 @@
 import { formatCount } from '@/lib/text/format-text';
 
-import type { ImportEffects } from '../import/import-effects';
-import type { ImportPreview } from '../import/prepare-import';
 import {
   formatBriefContentsList,
   formatContentsList,
   formatMediaFileCount,
 } from './format-contents';
+import type { ImportEffects } from '../import/import-effects';
+import type { ImportPreview } from '../import/prepare-import';
 
 /** What an import mode would do, one effect to a line. */
 export interface ModeDescription {

@@ -1,6 +1,7 @@
+import dayjs from 'dayjs';
+
 import { countDaysSince, toCalendarDate } from '@/lib/dates/calendar-date';
 import { formatCount, joinDetails } from '@/lib/text/format-text';
-import dayjs from 'dayjs';
 
 import { CONTENT_KINDS, type ContentCounts, type ContentKind } from '../format/content-counts';
 
