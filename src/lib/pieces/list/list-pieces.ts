@@ -21,6 +21,11 @@ export interface PieceCursor {
 export type PiecePage = Page<PieceCardData, PieceCursor>;
 export type StageCounts = Record<Stage | 'all', number>;
 
+interface Ordering {
+  sortKey: SQL<string>;
+  direction: typeof asc;
+}
+
 const SORT_DEFINITIONS = {
   newest: { column: pieceIndex.creationSortKey, direction: desc, afterOperator: sql`<` },
   title: { column: pieceIndex.titleSortKey, direction: asc, afterOperator: sql`>` },
@@ -35,6 +40,7 @@ export function listPieceCards(
   cursor: PieceCursor | null,
 ): Promise<PiecePage> {
   const isMatch = matchesCriteria(criteria);
+  const ordering = buildOrdering(sortOrder, criteria.searchQuery.trim() !== '');
   const numbers = parsePieceNumbers(criteria.searchQuery);
   const isNumberMatch = and(isMatch, inArray(pieceIndex.pieceNumber, numbers));
   const isOtherMatch = and(isMatch, notInArray(pieceIndex.pieceNumber, numbers));
@@ -42,11 +48,11 @@ export function listPieceCards(
   return database.runQuery(async (executor) => {
     const leadingRows =
       cursor === null && numbers.length > 0
-        ? await readSortedRows(executor, sortOrder, isNumberMatch)
+        ? await readSortedRows(executor, ordering, isNumberMatch)
         : [];
     const rows = await readSortedRows(
       executor,
-      sortOrder,
+      ordering,
       and(isOtherMatch, isAfterCursor(sortOrder, cursor)),
       PIECES_PER_PAGE,
     );
@@ -120,17 +126,22 @@ function isAfterCursor(sortOrder: SortOrder, cursor: PieceCursor | null): SQL | 
   return sql`(${column}, ${pieceIndex.pieceId}) ${afterOperator} (${cursor.sortKey}, ${cursor.pieceId})`;
 }
 
+function buildOrdering(sortOrder: SortOrder, hasSearch: boolean): Ordering {
+  const { column, direction } = SORT_DEFINITIONS[sortOrder];
+  // A search may read every row, which is faster in table order. The unary plus skips the index.
+  return { sortKey: hasSearch ? sql`+${column}` : sql`${column}`, direction };
+}
+
 function readSortedRows(
   executor: Executor,
-  sortOrder: SortOrder,
+  { sortKey, direction }: Ordering,
   condition: SQL | undefined,
   limit?: number,
 ): Promise<PieceCursor[]> {
-  const { column, direction } = SORT_DEFINITIONS[sortOrder];
   const query = executor
-    .select({ sortKey: column, pieceId: pieceIndex.pieceId })
+    .select({ sortKey, pieceId: pieceIndex.pieceId })
     .from(pieceIndex)
     .where(condition)
-    .orderBy(direction(column), direction(pieceIndex.pieceId));
+    .orderBy(direction(sortKey), direction(pieceIndex.pieceId));
   return limit === undefined ? query : query.limit(limit);
 }
