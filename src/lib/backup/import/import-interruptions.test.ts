@@ -9,6 +9,8 @@ import {
 } from '@tests/support/test-backup';
 
 jest.mock('@/lib/errors/log-error');
+// A killed import never clears its progress timer, and a real timer would keep Jest running.
+jest.useFakeTimers();
 
 // One piece and one photo are also in the backup, and the others are only local.
 const localRecords = {
