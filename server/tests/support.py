@@ -147,8 +147,9 @@ def list_ids(client, path, **query):
     return [item["id"] for item in list_items(client, path, **query)]
 
 
-def create_comment(client, post, body="Lovely glaze"):
-    return expect_success(client.post(f"/posts/{post['id']}/comments", json={"body": body}))
+def create_comment(client, post, **overrides):
+    body = {"body": "Lovely glaze", **overrides}
+    return expect_success(client.post(f"/posts/{post['id']}/comments", json=body))
 
 
 def report_item(client, item, reason="Spam"):

@@ -24,6 +24,30 @@ def test_next_page_includes_comments_added_after_the_first_page(member, post):
     assert list_ids(member, path, cursor=cursor) == comment_ids[2:]
 
 
+def test_repeated_idempotency_key_returns_the_original_comment(member, post):
+    original_comment = create_comment(member, post, idempotencyKey="key")
+
+    assert create_comment(member, post, idempotencyKey="key") == original_comment
+
+
+def test_idempotency_key_is_scoped_to_its_author(author, member, post):
+    create_comment(author, post, idempotencyKey="key")
+
+    assert create_comment(member, post, idempotencyKey="key")["author"]["id"] == member.account_id
+
+
+def test_idempotency_key_is_scoped_to_its_post(member, post):
+    create_comment(member, create_post(member), idempotencyKey="key")
+
+    assert create_comment(member, post, idempotencyKey="key")["postId"] == post["id"]
+
+
+def test_concurrent_requests_with_one_key_create_one_comment(member, post):
+    run_concurrently(lambda _: create_comment(member, post, idempotencyKey="key"), range(10))
+
+    assert get_post(member, post)["commentCount"] == 1
+
+
 def test_concurrent_comments_keep_the_count_exact(create_member, author, post):
     clients = [create_member() for _ in range(10)]
 

@@ -136,6 +136,7 @@ def upgrade() -> None:
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("post_id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("hidden", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column(
@@ -151,8 +152,13 @@ def upgrade() -> None:
             ["post_id"], ["posts.id"], name="fk_comments_post_id", ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name="pk_comments"),
+        sa.UniqueConstraint(
+            "author_id",
+            "post_id",
+            "idempotency_key",
+            name="uq_comments_author_id_post_id_idempotency_key",
+        ),
     )
-    op.create_index("ix_comments_author_id", "comments", ["author_id"])
     op.create_index(
         "ix_comments_post_id_sequence_number", "comments", ["post_id", "sequence_number"]
     )

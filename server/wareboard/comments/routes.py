@@ -3,19 +3,18 @@ from uuid import UUID
 from apiflask import APIBlueprint, EmptySchema
 
 from wareboard.authentication import MEMBER, get_caller, token_auth
+from wareboard.comments.creation import create_comment_once
 from wareboard.errors import ApiError
 from wareboard.extensions import db
 from wareboard.live.notifications import publish_event
 from wareboard.models import Comment
-from wareboard.queries.content import get_visible_post, lock_visible_comment, lock_visible_post
+from wareboard.queries.content import get_visible_post, lock_visible_comment
 from wareboard.queries.pagination import fetch_page, paginate_ascending
 from wareboard.queries.projections import SELECT_COMMENTS
-from wareboard.rate_limits import enforce_rate_limit
 from wareboard.schemas.base import PageQuery
 from wareboard.schemas.comments import CommentPage, CommentSchema, NewComment
 from wareboard.schemas.errors import ErrorCode
 from wareboard.schemas.events import PostEventName
-from wareboard.settings import get_settings
 from wareboard.visibility import IS_COMMENT_VISIBLE
 
 blueprint = APIBlueprint("comments", __name__)
@@ -41,16 +40,9 @@ def list_comments(post_id: UUID, query_data: PageQuery) -> CommentPage:
 @blueprint.input(NewComment)
 @blueprint.output(CommentSchema, 201)
 def create_comment(post_id: UUID, json_data: NewComment) -> CommentSchema:
-    """Comment on a post."""
-    author_id = get_caller().account_id
-    post = lock_visible_post(post_id, author_id)
-    enforce_rate_limit("comments", author_id, get_settings().rate_limits.comments_per_hour)
-    comment = Comment(post_id=post_id, author_id=author_id, body=json_data.body)
-    db.session.add(comment)
-    post.comment_count += 1
-    db.session.flush()
-    publish_event(PostEventName.CHANGED, post)
-    row = db.session.execute(SELECT_COMMENTS.where(Comment.id == comment.id)).one()
+    """Comment on a post. A repeated `idempotencyKey` returns the original comment."""
+    comment_id = create_comment_once(json_data, post_id, get_caller().account_id)
+    row = db.session.execute(SELECT_COMMENTS.where(Comment.id == comment_id)).one()
     db.session.commit()
     return CommentSchema.model_validate(row._asdict())
 

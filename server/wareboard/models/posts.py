@@ -2,7 +2,7 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -81,12 +81,16 @@ class Save(Base):
 
 class Comment(Base):
     __tablename__ = "comments"
-    __table_args__ = (Index(None, "post_id", "sequence_number"),)
+    __table_args__ = (
+        UniqueConstraint("author_id", "post_id", "idempotency_key"),
+        Index(None, "post_id", "sequence_number"),
+    )
 
     id: Mapped[UuidPrimaryKey]
     sequence_number: Mapped[SequenceNumber]
     post_id: Mapped[PostId]
-    author_id: Mapped[AccountId] = mapped_column(index=True)
+    author_id: Mapped[AccountId]
+    idempotency_key: Mapped[str | None]
     body: Mapped[str]
     hidden: Mapped[Flag]
     created_at: Mapped[CurrentTimestamp]

@@ -22,6 +22,8 @@ def reject_nul(value: str) -> str:
 # PostgreSQL cannot store NUL in text or JSONB.
 NO_NUL = AfterValidator(reject_nul)
 
+IdempotencyKeyText = Annotated[str, Field(min_length=1, max_length=100), NO_NUL]
+
 
 class PageQuery(Schema):
     cursor: Annotated[str, Field(pattern=r"^[0-9]{1,18}$")] | None = Field(

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from wareboard.schemas.accounts import Profile
-from wareboard.schemas.base import NO_NUL, Page, Schema
+from wareboard.schemas.base import NO_NUL, IdempotencyKeyText, Page, Schema
 
 
 class CommentSchema(Schema):
@@ -23,3 +23,6 @@ class CommentPage(Page):
 
 class NewComment(Schema):
     body: Annotated[str, Field(min_length=1, max_length=1000), NO_NUL]
+    idempotency_key: IdempotencyKeyText | None = Field(
+        default=None, description="Unique among the caller's comments on the post."
+    )

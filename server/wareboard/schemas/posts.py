@@ -7,7 +7,7 @@ from pydantic import Field, field_validator
 
 from wareboard.models import Stage
 from wareboard.schemas.accounts import Profile
-from wareboard.schemas.base import NO_NUL, Page, PageQuery, Schema
+from wareboard.schemas.base import NO_NUL, IdempotencyKeyText, Page, PageQuery, Schema
 
 ShortText = Annotated[str, Field(max_length=300), NO_NUL]
 StageFilter = Stage | Literal["in_progress"]
@@ -83,7 +83,7 @@ class PostPage(Page):
 
 
 class NewPost(Schema):
-    idempotency_key: Annotated[str, Field(min_length=1, max_length=100), NO_NUL]
+    idempotency_key: IdempotencyKeyText
     piece_title: ShortText
     stage: Stage
     caption: Annotated[str, Field(max_length=2000), NO_NUL]
