@@ -16,6 +16,14 @@ export const BLANK_MATERIAL = {
 export const BLANK_RECIPE = { name: null, minCone: null, maxCone: null, lines: [], notes: null };
 export const BLANK_INSPIRATION = { text: null, tags: [], savedPostId: null };
 
+/** A complete base as pasted text, and as the lines that it parses to. */
+export const BASE_TEXT = 'Feldspar 50\nSilica 30\nWhiting 20';
+export const BASE_LINES = [
+  buildBaseLine('Feldspar', 50),
+  buildBaseLine('Silica', 30),
+  buildBaseLine('Whiting', 20),
+];
+
 export async function createTestMaterial(database, fields = {}) {
   const id = randomUUID();
   await saveMaterial(database, id, { ...BLANK_MATERIAL, product: 'Celadon', ...fields });

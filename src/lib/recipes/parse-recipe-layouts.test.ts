@@ -56,6 +56,7 @@ describe('parseRecipeText layouts', () => {
     ['dashes', (name, amount) => `${name} – ${amount}%`],
     ['amounts in parentheses', (name, amount) => `${name} (${amount}%)`],
     ['bullets', (name, amount) => `• ${name} ${amount}`],
+    ['emoji bullets', (name, amount) => `🔸 ${name} - ${amount}`],
     ['indented bullets', (name, amount) => `\t•\t${name} ${amount}`],
     ['a checklist', (name, amount) => `- [ ] ${name} ${amount}`],
     ['a numbered list', (name, amount, number) => `${number}. ${name} ${amount}`],

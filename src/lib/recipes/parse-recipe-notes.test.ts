@@ -1,13 +1,6 @@
-import { BLANK_RECIPE, buildBaseLine } from '@tests/support/test-library';
+import { BASE_LINES, BASE_TEXT, BLANK_RECIPE, buildBaseLine } from '@tests/support/test-library';
 
 import { analyzeRecipeText, parseRecipeText } from './parse-recipe-text';
-
-const BASE_TEXT = 'Feldspar 50\nSilica 30\nWhiting 20';
-const BASE_LINES = [
-  buildBaseLine('Feldspar', 50),
-  buildBaseLine('Silica', 30),
-  buildBaseLine('Whiting', 20),
-];
 
 describe('unread text', () => {
   it.each([
@@ -24,6 +17,8 @@ describe('unread text', () => {
     '12/03/2024',
     '\nMarch 2019',
     'Glossy.\nShelf 2',
+    'Tile 14\nShelf 2',
+    'Britt p. 84\nMarch 2021',
     'SiO2 3.1\nAl2O3 0.35',
   ])('keeps %j in the notes', (text) => {
     expect(parseRecipeText(`Clear\n${BASE_TEXT}\n${text}`)).toMatchObject({
@@ -50,6 +45,10 @@ describe('unread text', () => {
     'Add 2% bentonite if it settles',
     'Total 110',
     'Blue: Cobalt 1',
+    'Try rutile 4',
+    'or Frit 3124 10',
+    'Nice over iron red 2',
+    'Studio 3',
     'Kaolin\t200\t10',
   ])('reports %j instead of guessing', (text) => {
     expect(analyzeRecipeText(`Clear\n${BASE_TEXT}\n${text}`)).toMatchObject({
@@ -61,6 +60,10 @@ describe('unread text', () => {
   it.each([
     ['color variations', 'For blue:\nCobalt 1\nFor green:\nCopper 3'],
     ['variations that each add something', '\nBlue\nAdd: Cobalt 1\n\nGreen\nAdd: Copper 3'],
+    ['variations under bare names', 'Blue\nCobalt 1\nGreen\nCopper 3'],
+    ['a scaled copy', '\nFeldspar 2500\nSilica 1500\nWhiting 1000'],
+    ['a second recipe with a numbered name', '\nTenmoku 2\nFeldspar 60\nSilica 40'],
+    ['a second recipe that follows directly', 'Tenmoku\nCuster 60\nFlint 40'],
     ['a second recipe', '\nTenmoku\nFeldspar 60\nSilica 40\nAdditives\nIron 8'],
   ])('keeps %s out of the ingredients', (_kind, text) => {
     expect(parseRecipeText(`Clear\n${BASE_TEXT}\n${text}`)).toMatchObject({
@@ -77,11 +80,33 @@ describe('unread text', () => {
     expect(parseRecipeText(`Clear\n${text}`)).toMatchObject({ lines: [], notes: text });
   });
 
-  it('keeps a cone that contradicts the title in the notes', () => {
-    expect(parseRecipeText(`Clear ^10\nCone 6\n${BASE_TEXT}`)).toMatchObject({
-      maxCone: '10',
-      notes: 'Cone 6',
+  it.each([
+    ['Feldspar 45\nSilica 30', 'Jenny 2019'],
+    ['Feldspar 450 g\nSilica 300 g', 'Studio 3'],
+  ])('after the list %j, reports %j', (listText, text) => {
+    expect(analyzeRecipeText(`Clear\n${listText}\n${text}`)).toMatchObject({
+      recipe: { lines: [{ ingredient: 'Feldspar' }, { ingredient: 'Silica' }], notes: text },
+      doubtfulLines: [text],
     });
+  });
+
+  it('reports a cone that contradicts the title', () => {
+    expect(analyzeRecipeText(`Clear ^10\nCone 6\n${BASE_TEXT}`)).toMatchObject({
+      recipe: { maxCone: '10', notes: 'Cone 6' },
+      doubtfulLines: ['Cone 6'],
+    });
+  });
+
+  it.each(['Hi Jo! Here it is', 'Bisque to cone 04'])('does not take %j for the name', (text) => {
+    expect(parseRecipeText(`${text}\nNutmeg, cone 6\n${BASE_TEXT}`)).toMatchObject({
+      name: 'Nutmeg',
+      maxCone: '6',
+      notes: text,
+    });
+  });
+
+  it('keeps the lines after the 500th in the notes', () => {
+    expect(parseRecipeText(`${BASE_TEXT}${'\n'.repeat(500)}Talc 2`).notes).toBe('Talc 2');
   });
 
   it('reports any unread line between two ingredients', () => {

@@ -1,13 +1,12 @@
-import { BLANK_RECIPE, buildAdditive, buildBaseLine } from '@tests/support/test-library';
+import {
+  BASE_LINES,
+  BASE_TEXT,
+  BLANK_RECIPE,
+  buildAdditive,
+  buildBaseLine,
+} from '@tests/support/test-library';
 
 import { parseRecipeText } from './parse-recipe-text';
-
-const BASE_TEXT = 'Feldspar 50\nSilica 30\nWhiting 20';
-const BASE_LINES = [
-  buildBaseLine('Feldspar', 50),
-  buildBaseLine('Silica', 30),
-  buildBaseLine('Whiting', 20),
-];
 
 describe('parseRecipeText', () => {
   it('reads a table with a header, a batch column and a total', () => {
@@ -83,58 +82,6 @@ describe('parseRecipeText', () => {
   });
 });
 
-describe('cones', () => {
-  it.each([
-    ['cone6', '6', '6'],
-    ['CONE 06', '06', '06'],
-    ['Cone o4', '04', '04'],
-    ['Cone ten', '10', '10'],
-    ['C6', '6', '6'],
-    ['c/10', '10', '10'],
-    ['△ 6', '6', '6'],
-    ['^5-^6', '5', '6'],
-    ['Cones 9 – 11', '9', '11'],
-    ['cone 5 to cone 6', '5', '6'],
-    ['Cone 04-06', '06', '04'],
-    ['Cone 8, 9, 10', '8', '10'],
-    ['Cone 5 1/2', '5½', '5½'],
-    ['Cone 5.5-6', '5½', '6'],
-    ['Fire to cone 6', '6', '6'],
-    ['Up to cone 6', null, '6'],
-    ['Cone 6+', '6', null],
-  ])('reads %s', (text, minCone, maxCone) => {
-    expect(parseRecipeText(`Clear\n${text}\n${BASE_TEXT}`)).toEqual({
-      name: 'Clear',
-      minCone,
-      maxCone,
-      lines: BASE_LINES,
-      notes: null,
-    });
-  });
-
-  it.each(['Cone 10 reduction', '^10R', 'Cone 10 (1285 °C)', 'Cone 10, 2345F'])(
-    'keeps the rest of %s in the notes',
-    (text) => {
-      expect(parseRecipeText(`Clear\n${text}\n${BASE_TEXT}`)).toMatchObject({
-        minCone: '10',
-        maxCone: '10',
-        notes: text,
-      });
-    },
-  );
-
-  it.each(['Bisque to cone 04', 'Cone 66', 'Seger cone 7', 'Runs at cone 7'])(
-    'takes no cone from %s',
-    (text) => {
-      expect(parseRecipeText(`Clear\n${BASE_TEXT}\n${text}`)).toMatchObject({
-        maxCone: null,
-        lines: BASE_LINES,
-        notes: text,
-      });
-    },
-  );
-});
-
 describe('names', () => {
   it.each([
     'Tenmoku 2',
@@ -159,6 +106,13 @@ describe('names', () => {
     expect(parseRecipeText(`Copper Red 2\n\n${BASE_TEXT}`)).toMatchObject({
       name: 'Copper Red 2',
       lines: BASE_LINES,
+    });
+  });
+
+  it('takes no cone from a name with the word Cone', () => {
+    expect(parseRecipeText(`Pine Cone\n${BASE_TEXT}`)).toMatchObject({
+      name: 'Pine Cone',
+      maxCone: null,
     });
   });
 
@@ -197,6 +151,12 @@ describe('names', () => {
       buildBaseLine(ingredient, 15),
       ...BASE_LINES,
     ]);
+  });
+
+  it.each([20, 25])('reads an unfamiliar last ingredient of %d in an incomplete base', (amount) => {
+    expect(parseRecipeText(`Feldspar 50\nSilica 30\nMahavir ${amount}`).lines.at(-1)).toEqual(
+      buildBaseLine('Mahavir', amount),
+    );
   });
 
   it('reads a name that starts a one-line recipe', () => {
@@ -264,6 +224,7 @@ describe('additives', () => {
     'Add: Rutile 4%, Tin 2%',
     'plus 4% Rutile and 2% Tin',
     '+Rutile 4\n+ 2% Tin',
+    '➕ Rutile 4\n➕ Tin 2',
     'Rutile +4\nTin +2%',
     'Rutile 4 (additive)\nTin (additive) 2',
   ])('reads %j', (text) => {

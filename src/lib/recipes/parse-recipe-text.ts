@@ -14,12 +14,14 @@ import { resolveBaseUnit, toRecipeLine } from './text/resolve-units';
 import { toSourceLine, toSourceLines } from './text/source-lines';
 import { isKnownMaterial, isPlausibleIngredient } from './text/vocabulary';
 
+/** Later lines become notes, which bounds the parsing time. */
+const MAX_PARSED_LINE_COUNT = 500;
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
 const NOTES_HEADING = /^[#* ]*(?:notes?|comments?)\**(?::\**|\s*$)/i;
 
 export interface RecipeTextAnalysis {
   recipe: RecipeFields;
-  /** The lines in the notes that resemble an ingredient or a total, for the user to check. */
+  /** The lines in the notes that resemble an ingredient, a total or a cone, for the user to check. */
   doubtfulLines: string[];
 }
 
@@ -36,7 +38,9 @@ export function parseRecipeText(text: string): RecipeFields {
 
 export function analyzeRecipeText(text: string): RecipeTextAnalysis {
   assertLengthAllowed(text);
-  const { bodyLines, notesLines } = splitNotesSection(text.split(LINE_BREAK));
+  const textLines = text.split(LINE_BREAK);
+  const { bodyLines, notesLines } = splitNotesSection(textLines.slice(0, MAX_PARSED_LINE_COUNT));
+  const notesText = [...notesLines, ...textLines.slice(MAX_PARSED_LINE_COUNT)].join('\n');
   const lines = classifyLines(toSourceLines(bodyLines));
   const title = readTitle(lines);
   const otherLines = lines.filter((line) => line !== title?.line);
@@ -49,13 +53,14 @@ export function analyzeRecipeText(text: string): RecipeTextAnalysis {
     .flatMap((line) => (readLines.has(line) ? getRemark(line) : getNote(line)))
     .join('\n')
     .replace(/\n{3,}/g, '\n\n');
-  const notes = trimToNull(`${unreadText.trim()}\n${notesLines.join('\n').trim()}`);
+  const notes = trimToNull(`${unreadText.trim()}\n${notesText.trim()}`);
   return {
     recipe: { name: title?.name ?? null, ...cones.value, lines: ingredients.value, notes },
     doubtfulLines: otherLines
-      .filter(
-        (line, index) =>
-          !readLines.has(line) && (resemblesRow(line) || isBetweenRows(otherLines, index)),
+      .filter((line, index) =>
+        line.kind === 'cone'
+          ? hasOtherCone(line, cones.value)
+          : !readLines.has(line) && (resemblesRow(line) || isBetweenRows(otherLines, index)),
       )
       .map(getNote),
   };
@@ -63,14 +68,27 @@ export function analyzeRecipeText(text: string): RecipeTextAnalysis {
 
 /** The range in the title takes precedence, and a cone line that differs from it stays unread. */
 function readConeRange(lines: ClassifiedLine[], titleRange: ConeRange | null): Reading<ConeRange> {
-  const line = lines.find(({ kind }) => kind === 'cone');
+  const line = lines.find(({ kind }) => kind === 'cone') ?? findConeDescription(lines);
   const phrase = line && findConePhrase(line.content);
   const { minCone = null, maxCone = null } = titleRange ?? phrase ?? {};
+  const value = { minCone, maxCone };
   const isLineRead =
-    phrase?.minCone === minCone &&
-    phrase.maxCone === maxCone &&
-    isConeLabel(`${phrase.textBefore} ${phrase.textAfter}`);
-  return { value: { minCone, maxCone }, sources: line && isLineRead ? [line] : [] };
+    phrase && !hasOtherCone(line, value) && isConeLabel(`${phrase.textBefore} ${phrase.textAfter}`);
+  return { value, sources: isLineRead ? [line] : [] };
+}
+
+/** Finds a line above the ingredients in which a clause starts with a cone: "Cone 6 glossy base". */
+function findConeDescription(lines: ClassifiedLine[]): ClassifiedLine | undefined {
+  const rowIndex = lines.findIndex(({ kind }) => kind === 'row');
+  return lines.slice(0, Math.max(rowIndex, 0)).find(({ content }) => {
+    const clauseStart = findConePhrase(content)?.textBefore.split(/[,;]/).at(-1);
+    return clauseStart !== undefined && isConeLabel(clauseStart);
+  });
+}
+
+function hasOtherCone({ content }: ClassifiedLine, { minCone, maxCone }: ConeRange): boolean {
+  const phrase = findConePhrase(content);
+  return phrase?.minCone !== minCone || phrase.maxCone !== maxCone;
 }
 
 function readIngredients(lines: ClassifiedLine[]): Reading<RecipeLine[]> {

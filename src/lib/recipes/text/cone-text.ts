@@ -3,18 +3,20 @@ import { compareCones, isCone } from '@/lib/domain/cones';
 
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 
-const PREFIX = String.raw`(?:\bcones?(?: range)?[ :.]*[\^Δ∆△▲]?|[\^Δ∆△▲] ?|\bc[/.]?)`;
+/** Without the lookahead, the word "cone" would read as "c" and "one". */
+const PREFIX = String.raw`(?:\bcones?(?: range)?[ :.]*[\^Δ∆△▲]?|[\^Δ∆△▲] ?|\bc(?!one)[/.]?)`;
 const HALF = String.raw` ?½| 1/2|\.5`;
 const CONE = String.raw`(?:o?\d{1,3}(?:${HALF})?(?!\d|\.\d| ?°)|(?:${NUMBER_WORDS.join('|')})\b)`;
 const JOINER = ' ?(?:[-–—/,~&]|to|or|and|through) ?';
+const BISQUE_LABEL = '(?:bisqued?|biscuit)(?: fired?| firing)?(?: to| at|:)? (?:cone )?';
 const CONE_PHRASE = new RegExp(
-  String.raw`(up to )?${PREFIX}(${CONE}(?:${JOINER}${PREFIX}?${CONE})*)( and (?:up|above)|\+)?`,
+  String.raw`(up to )?(?<!${BISQUE_LABEL})${PREFIX}(${CONE}(?:${JOINER}${PREFIX}?${CONE})*)(?! bisque(?! (?:to|at|cone)\b))( and (?:up|above)|\+)?`,
   'i',
 );
 const CONE_OR_PREFIX = new RegExp(`${PREFIX}|(${CONE})`, 'gi');
 const HALF_SUFFIX = new RegExp(`(?:${HALF})$`);
 
-const LABEL_WORDS = /\b(?:orton|fired?|fires|firing|range|temp|temperature|to|at)\b/gi;
+const LABEL_WORDS = /\b(?:orton|glaze|fired?|fires|firing|range|temp|temperature|to|at)\b/gi;
 const FIRING_DETAILS =
   /\b(?:oxidation|ox|reduction|redux|red|r|neutral|electric|gas|wood|soda|salt|raku|kiln|in|or|and)\b|\d{3,4} ?°? ?[cf]?\b/gi;
 
@@ -23,7 +25,7 @@ export interface ConePhrase extends ConeRange {
   textAfter: string;
 }
 
-/** Finds the first cone or range in `text`, such as "Cone 9-10", "^6", "Δ5/6" or "up to cone 04". */
+/** Finds the first glaze cone or range in `text`, such as "Cone 9-10", "^6" or "up to cone 04". */
 export function findConePhrase(text: string): ConePhrase | null {
   const match = CONE_PHRASE.exec(text);
   if (!match) return null;

@@ -2,7 +2,8 @@ import { MAX_RECIPE_LINE_COUNT } from '@/lib/library/limits';
 
 import { partitionLines, sumAmounts } from '../recipe-fields';
 import type { ClassifiedLine, Section } from './classify-lines';
-import { findStrayRows } from './stray-rows';
+import { findRepeatedListStart, findStrayRows } from './stray-rows';
+import { isKnownMaterial } from './vocabulary';
 import { resolveValue, type WrittenAmount, type WrittenUnit } from './written-amount';
 
 /** An ingredient whose amount is still in the unit that the text has. */
@@ -29,12 +30,15 @@ export function readSections(lines: ClassifiedLine[]): Sections {
     .flatMap((line) => (line.kind === 'row' ? line.row.amount : []))
     .slice(0, MAX_RECIPE_LINE_COUNT);
   const strayRows = findStrayRows(lines);
+  const repeatedListStart = findRepeatedListStart(lines);
   const rows: SectionRow[] = [];
   const structureLines: ClassifiedLine[] = [];
   let section: Section | 'other' = 'base';
 
   for (const [index, line] of lines.entries()) {
+    if (line === repeatedListStart) break;
     const startsParagraph = lines[index - 1]?.kind === 'blank';
+    const isBaseComplete: boolean = section === 'base' && Math.round(sumAmounts(rows)) === 100;
     if (line.kind === 'heading') {
       if (section === 'other' && line.section === 'base') break;
       section = line.section;
@@ -45,11 +49,12 @@ export function readSections(lines: ClassifiedLine[]): Sections {
       if (isTotalCorrect(line, rows, allAmounts)) structureLines.push(line);
       if (section === 'base') section = 'additives';
     } else if (line.kind === 'text' && rows.length > 0) {
-      if (startsParagraph || OTHER_HEADING.test(line.text)) section = 'other';
+      const isSubtitle =
+        isBaseComplete && !isKnownMaterial(line.content) && !lines[index + 1]?.additiveMarker;
+      if (startsParagraph || isSubtitle || OTHER_HEADING.test(line.text)) section = 'other';
     } else if (line.kind === 'row' && !strayRows.has(line)) {
       if (section === 'base' && line.additiveMarker === 'word') section = 'additives';
-      if (section === 'base' && startsParagraph && Math.round(sumAmounts(rows)) === 100)
-        section = 'additives';
+      if (isBaseComplete && startsParagraph) section = 'additives';
       if (section === 'other' || rows.length === MAX_RECIPE_LINE_COUNT) break;
 
       const { ingredient, amount: writtenAmount, isAdditive: hasAdditiveCell = false } = line.row;

@@ -4,7 +4,7 @@ import { MAX_NAME_LENGTH } from '@/lib/library/limits';
 import { QUOTED_NAME, type ClassifiedLine } from './classify-lines';
 import { findConePhrase, isConeLabel, isFiringDescription } from './cone-text';
 import { isKnownMaterial } from './vocabulary';
-import { readAmount, resolveValue } from './written-amount';
+import { reachesOneHundred, readAmount } from './written-amount';
 
 export interface Title {
   line: ClassifiedLine;
@@ -16,7 +16,8 @@ export interface Title {
 
 const NAME_LABEL = /^[ *"]*(?:(?:recipe|glaze)(?: name)?|name|title)[ *"]*[:\t,;]/i;
 const QUOTED_CELL = /(?<=^|[,;\t])"([^"]*)"(?=$|[,;\t])/g;
-const NOT_A_TITLE = /^(?:https?:|www\.|sep=|(?:notes?|source|by|author|date|description)\b)/i;
+const NOT_A_TITLE =
+  /^(?:https?:|www\.|sep=|(?:notes?|source|by|author|date|description|bisqued? (?:to|at))\b|(?:hi|hey|hello)(?: \S+)?[,!])/i;
 
 /** Finds the recipe's name: a labeled line, or else the first text before the ingredients. */
 export function readTitle(lines: ClassifiedLine[]): Title | null {
@@ -69,9 +70,9 @@ function isNumberedTitle(line: ClassifiedLine, lines: ClassifiedLine[]): boolean
   const [first, ...others] = rows;
   if (!first || first.amount.unit !== null || others.length === 0) return false;
 
-  const values = rows.map(({ amount }) => resolveValue(amount, [amount]) ?? 0);
-  const isRestComplete = reachesOneHundred(values.slice(1));
-  if (reachesOneHundred(values) && !isRestComplete) return false;
+  const amounts = rows.map(({ amount }) => amount);
+  const isRestComplete = reachesOneHundred(amounts.slice(1));
+  if (reachesOneHundred(amounts) && !isRestComplete) return false;
   if (isSetApart(lines.slice(lines.indexOf(line) + 1))) return true;
   if (isKnownMaterial(first.ingredient) || line.cells.filter(Boolean).length > 1) return false;
   return isRestComplete || others.every((row) => isKnownMaterial(row.ingredient));
@@ -84,13 +85,4 @@ function isSetApart(followingLines: ClassifiedLine[]): boolean {
   if (next?.kind === 'blank') return third?.kind !== 'blank';
   if (next?.kind === 'heading') return next.section === 'base';
   return next?.kind === 'cone' || next?.kind === 'header';
-}
-
-/** Returns true if the first few `values` total 100. */
-function reachesOneHundred(values: number[]): boolean {
-  let total = 0;
-  return values.some((value) => {
-    total += value;
-    return Math.round(total) === 100;
-  });
 }

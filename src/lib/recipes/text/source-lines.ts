@@ -19,11 +19,12 @@ export interface SourceLine {
 const MAX_LINE_LENGTH = 400;
 
 const INVISIBLE_CHARACTERS =
-  /[\u00ad\u200b\u200e\u200f\u2060\ufeff]|(?<=\d)[\u2009\u202f](?=\d{3})/g;
-const LIST_MARKUP = /^\s*(?:#+ |[-*•·◦▪‣●○☐–—>](?: ?\[[ x]\])?|\d{1,2}[.)](?=\s))\s*/i;
+  /[\u00ad\u200b\u200e\u200f\u2060\ufe0f\ufeff]|(?<=\d)[\u2009\u202f](?=\d{3})/g;
+const LIST_MARKUP =
+  /^\s*(?:#+ |[-*•·‣–—>](?: ?\[[ x]\])?|(?![➕△▲])\p{So}+|\d{1,2}[.)](?=\s))\s*/iu;
 const ADDITIVE_WORD =
   /^ *(?:(?:also |then |and )?add\b:?|plus\b:?|(?:additives?|additions?|colou?rants?):)\s*(?=.*\d)/i;
-const ADDITIVE_SIGN = /^ *\+\s*|(?<=\s)\+(?=[\d.,]+ ?%?$)| ?\((?:additive|addition|add)\)/i;
+const ADDITIVE_SIGN = /^ *[+➕]\s*|(?<=[\s;])\+(?=[\d.,]+ ?%?$)| ?\((?:additive|addition|add)\)/i;
 const LEADER = /\s*(?:[.…]{2,}|…|(?: \.){2,}(?= )|[_·-]{2,}|:(?=\s)|(?<!\d):(?=\.?\d)|=)\s*| {2,}/;
 const LIST_SEPARATOR = /[,;] | \/ | and | (?=\+)/;
 

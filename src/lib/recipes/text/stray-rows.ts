@@ -1,7 +1,11 @@
 import type { ClassifiedLine } from './classify-lines';
 import { isKnownMaterial } from './vocabulary';
+import { reachesOneHundred } from './written-amount';
 
 const MIN_UNFAMILIAR_LIST_LENGTH = 3;
+const MIN_REPEATED_NAME_COUNT = 2;
+/** Excludes round numbers, which are more often grams. */
+const YEAR = /^(?:19|20)(?!00|50)\d\d$/;
 
 type RowLine = Extract<ClassifiedLine, { kind: 'row' }>;
 
@@ -11,7 +15,7 @@ interface RowGroup {
   lines: RowLine[];
 }
 
-/** Returns the lines outside the ingredient list that merely end in a number, such as "March 2019". */
+/** Returns the rows that are not part of the ingredient list, such as "Jenny 2019". */
 export function findStrayRows(lines: ClassifiedLine[]): Set<ClassifiedLine> {
   const groups = groupRows(lines);
   const isDoubleSpaced = groups.every((group) => group.lines.length === 1);
@@ -21,7 +25,39 @@ export function findStrayRows(lines: ClassifiedLine[]): Set<ClassifiedLine> {
   const strayGroups = candidates.filter((group) => !isIngredientList(group));
   // A recipe in another language has no known material and no known heading.
   if (strayGroups.length === candidates.length) return new Set();
-  return new Set(strayGroups.flatMap((group) => group.lines));
+  const lists = candidates.filter(isIngredientList);
+  return new Set([
+    ...strayGroups.flatMap((group) => group.lines),
+    ...lists.flatMap(findTrailingRemarks),
+  ]);
+}
+
+/** Finds the first row of a list that repeats earlier names: a scaled batch, or another recipe. */
+export function findRepeatedListStart(lines: ClassifiedLine[]): ClassifiedLine | undefined {
+  const [firstList, ...otherLists] = groupRows(lines).filter(isIngredientList);
+  const names = new Set(firstList?.lines.map(({ row }) => row.ingredient.toLowerCase()));
+  const repeatedList = otherLists.find((list) => {
+    const repeatedLines = list.lines.filter(({ row }) => names.has(row.ingredient.toLowerCase()));
+    return list.previousKind !== 'heading' && repeatedLines.length >= MIN_REPEATED_NAME_COUNT;
+  });
+  return repeatedList?.lines[0];
+}
+
+/** Returns the unfamiliar rows that end a list which is complete without them. */
+function findTrailingRemarks({ lines }: RowGroup): RowLine[] {
+  const lastIngredientIndex = lines.map(hasIngredientEvidence).lastIndexOf(true);
+  if (lastIngredientIndex < 0) return [];
+  const remarkIndex = lines.findIndex(({ text, row }, index) => {
+    const isTableRow = /[\t|]/.test(text.trim());
+    if (index <= lastIngredientIndex || isTableRow || /\D/.test(row.amount.digits)) return false;
+    const previousAmounts = lines.slice(0, index).map((line) => line.row.amount);
+    return (
+      YEAR.test(row.amount.digits) ||
+      reachesOneHundred(previousAmounts) ||
+      (index > 1 && previousAmounts.every(({ unit }) => unit !== null))
+    );
+  });
+  return remarkIndex < 0 ? [] : lines.slice(remarkIndex);
 }
 
 function groupRows(lines: ClassifiedLine[]): RowGroup[] {
@@ -40,9 +76,10 @@ function isIngredientList({ previousKind, lines }: RowGroup): boolean {
     previousKind === 'heading' ||
     previousKind === 'header' ||
     lines.length >= MIN_UNFAMILIAR_LIST_LENGTH ||
-    lines.some(
-      ({ row, additiveMarker }) =>
-        additiveMarker ?? row.amount.unit ?? isKnownMaterial(row.ingredient),
-    )
+    lines.some(hasIngredientEvidence)
   );
+}
+
+function hasIngredientEvidence({ row, additiveMarker }: RowLine): boolean {
+  return additiveMarker !== null || row.amount.unit !== null || isKnownMaterial(row.ingredient);
 }

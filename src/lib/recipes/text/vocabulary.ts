@@ -8,11 +8,12 @@ const MATERIAL_STEMS = joinAlternatives(String.raw`
   wollastonite dolomite talc borate borax gerstley colemanite spodumene petalite lithium strontium
   barium magnesium zinc \bash\b oxide? carb(?:onate)?\b bentonite veegum \bcmc\b rutile ilmenite
   \btin\b zirco pax\b titanium cobalt copper \biron\b \brio\b chrome manganese nickel ochre stain\b
-  alumina grog \bsand\b
+  alumina grog \bsand\b molochite kyanite mullite pyrophyllite pyrax cryolite lepidolite ulexite
+  macaloid epsom mason granite basalt pumice stone\b slip\b ^3\d{3}$
 `);
 
 const PROSE_WORDS = joinAlternatives(String.raw`
-  the to for if is it at on in with when until then than about by from per
+  the to for if is it at on in with when until then than about by from per over under
   cones? fire(?!\s?clay) fired firing bisque kiln hold soak ramp cool temp temperature degrees?
   sieved? dip dips apply coats? layers? thickness seconds? secs? minutes? mins hours? hrs?
   cups? tsp tbsp teaspoons? tablespoons? scoops? ml liters? litres? mg mm
@@ -20,8 +21,20 @@ const PROSE_WORDS = joinAlternatives(String.raw`
   shrinks shrinkage absorption expansion loi ratio sio2 al2o3 b2o3 k2o na2o knao cao mgo r2o
 `);
 
+/** The first words of a suggestion, such as "Try rutile 4". */
+const SUGGESTION_WORDS = joinAlternatives(String.raw`
+  or try use see less more sub substitute swap replace reduce increase needs? was
+`);
+
+/** The labels of numbers that are not amounts, such as "Tile 14" and "March 2019". */
+const REFERENCE_LABELS = joinAlternatives(String.raw`
+  tile shelf jar sample piece pot mug bowl glaze recipe lot load number no\.? (?:.+\s)?(?:pp?|pg)\.
+  january february march april may june july august september october november december
+`);
+
 const KNOWN_MATERIAL = new RegExp(MATERIAL_STEMS, 'i');
 const PROSE = new RegExp(String.raw`(?:^|[\s,/])${PROSE_WORDS}(?:$|[\s,./])|[:°!?]|^s\.g\b`, 'i');
+const REMARK = new RegExp(`^${SUGGESTION_WORDS} |^${REFERENCE_LABELS}$`, 'i');
 const PRODUCT_NUMBER =
   /(?:\b(?:frit|fritte|ferro|fusion|mason|stain)[ -]\d{4,6}|\bminspar[ -]200|\bom[ -]4|(?<!6 )\btile[ -]6|(?:#|\bno\.?) \d+)$/i;
 const MAX_INGREDIENT_WORD_COUNT = 7;
@@ -38,6 +51,7 @@ export function isPlausibleIngredient(name: string): boolean {
   return (
     /\p{L}.|.\p{L}|^\d{4}$/u.test(mainText) &&
     !PROSE.test(mainText) &&
+    !REMARK.test(mainText) &&
     wordCount <= MAX_INGREDIENT_WORD_COUNT
   );
 }

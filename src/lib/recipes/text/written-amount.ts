@@ -31,6 +31,7 @@ const LEADING_AMOUNT = new RegExp(`^${AMOUNT} (?:[-–—] |of )?`, 'i');
 const TRAILING_AMOUNT = new RegExp(`(?:,? | [-–—] |(?<=\\p{L}{2})[-–—])${AMOUNT}$`, 'iu');
 /** Allows for batch weights that were rounded. */
 const MAX_RATIO_SPREAD = 1.1;
+const MAX_COLUMN_COUNT = 8;
 const POSSIBLE_THOUSANDS = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
 export function readUnit(text: string): WrittenUnit | null {
@@ -52,10 +53,15 @@ export function splitLeadingAmount(text: string): { amount: WrittenAmount; rest:
 
 /** Splits "Frit 3134 20 1000 g" into "Frit 3134" and two amounts. */
 export function splitTrailingAmounts(text: string): { rest: string; amounts: WrittenAmount[] } {
-  const match = endsWithProductNumber(text) ? null : TRAILING_AMOUNT.exec(text);
-  if (!match) return { rest: text, amounts: [] };
-  const { rest, amounts } = splitTrailingAmounts(text.slice(0, match.index));
-  return { rest, amounts: [...amounts, toAmount(match)] };
+  const amounts: WrittenAmount[] = [];
+  let rest = text;
+  while (amounts.length < MAX_COLUMN_COUNT && !endsWithProductNumber(rest)) {
+    const match = TRAILING_AMOUNT.exec(rest);
+    if (!match) break;
+    amounts.unshift(toAmount(match));
+    rest = rest.slice(0, match.index);
+  }
+  return { rest, amounts };
 }
 
 /**
@@ -75,6 +81,15 @@ export function areProportional(rows: WrittenAmount[][]): boolean {
     return first && second ? second / first : NaN;
   });
   return Math.max(...ratios) / Math.min(...ratios) <= MAX_RATIO_SPREAD;
+}
+
+/** Returns true if the first few `amounts` total 100, as a complete base does. */
+export function reachesOneHundred(amounts: WrittenAmount[]): boolean {
+  let total = 0;
+  return amounts.some((amount) => {
+    total += resolveValue(amount, [amount]) ?? 0;
+    return Math.round(total) === 100;
+  });
 }
 
 function hasDecimalSeparator(
