@@ -10,7 +10,7 @@ import {
 
 jest.mock('@/lib/errors/log-error');
 // A killed import never clears its progress timer, and a real timer would keep Jest running.
-jest.useFakeTimers();
+jest.spyOn(globalThis, 'setInterval').mockReturnValue(undefined);
 
 // One piece and one photo are also in the backup, and the others are only local.
 const localRecords = {
