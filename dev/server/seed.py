@@ -58,7 +58,6 @@ def create_sample_post(sample: SamplePost, account_id_by_email: dict[str, UUID])
     post = db.session.get_one(Post, create_post_once(new_post, author_id))
     post.created_at = datetime.now(UTC) - timedelta(hours=sample.age_hours)
     post.like_count = len(sample.liked_by)
-    post.comment_count = len(sample.comments)
     db.session.add_all(
         Like(post_id=post.id, account_id=account_id_by_email[email]) for email in sample.liked_by
     )

@@ -76,6 +76,15 @@ def test_invisible_comment_is_not_listed(author, member, make_invisible):
     assert list_ids(member, f"/posts/{own_post['id']}/comments") == []
 
 
+def test_invisible_comment_is_not_counted(author, member, make_invisible):
+    own_post = create_post(member)
+    create_comment(member, own_post)
+
+    make_invisible(create_comment(author, own_post))
+
+    assert get_post(member, own_post)["commentCount"] == 1
+
+
 def test_author_sees_a_hidden_post_with_its_flag(author, moderator, post):
     moderate_item(moderator, post, "hide")
 

@@ -101,7 +101,6 @@ def upgrade() -> None:
         ),
         sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
         sa.Column("like_count", sa.Integer(), server_default="0", nullable=False),
-        sa.Column("comment_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("hidden", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column(
             "created_at",
@@ -160,7 +159,10 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        "ix_comments_post_id_sequence_number", "comments", ["post_id", "sequence_number"]
+        "ix_comments_post_id_sequence_number",
+        "comments",
+        ["post_id", "sequence_number"],
+        postgresql_include=["author_id", "hidden"],
     )
     op.create_table(
         "idempotency_keys",

@@ -32,7 +32,6 @@ def delete_account_data(account_id: UUID) -> None:
     )
     db.session.execute(select(Post.id).where(is_affected_post).with_for_update())
     subtract_likes(account_id)
-    subtract_comments(account_id)
     publish_bulk_events(PostEventName.REMOVED, is_own_post)
     publish_bulk_events(PostEventName.CHANGED, is_affected_post & ~is_own_post)
 
@@ -50,18 +49,4 @@ def subtract_likes(account_id: UUID) -> None:
         update(Post)
         .where(Post.id == Like.post_id, Like.account_id == account_id)
         .values(like_count=Post.like_count - 1)
-    )
-
-
-def subtract_comments(account_id: UUID) -> None:
-    own_comments = (
-        select(Comment.post_id, func.count().label("row_count"))
-        .where(Comment.author_id == account_id, ~Comment.hidden)
-        .group_by(Comment.post_id)
-        .subquery()
-    )
-    db.session.execute(
-        update(Post)
-        .where(Post.id == own_comments.c.post_id)
-        .values(comment_count=Post.comment_count - own_comments.c.row_count)
     )

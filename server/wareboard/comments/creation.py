@@ -29,7 +29,6 @@ def create_comment_once(new_comment: NewComment, post_id: UUID, author_id: UUID)
         post_id=post_id, author_id=author_id, idempotency_key=key, body=new_comment.body
     )
     db.session.add(comment)
-    post.comment_count += 1
     db.session.flush()
     publish_event(PostEventName.CHANGED, post)
     return comment.id

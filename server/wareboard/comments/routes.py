@@ -58,7 +58,6 @@ def delete_comment(comment_id: UUID) -> str:
         raise ApiError(ErrorCode.FORBIDDEN, f"comment {comment_id} belongs to another account")
     db.session.delete(comment)
     if not comment.hidden:
-        post.comment_count -= 1
         publish_event(PostEventName.CHANGED, post)
     db.session.commit()
     return ""

@@ -43,8 +43,6 @@ class Post(Base):
     process: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
     like_count: Mapped[Counter]
-    # Excludes hidden comments.
-    comment_count: Mapped[Counter]
     hidden: Mapped[Flag]
     created_at: Mapped[CurrentTimestamp]
 
@@ -83,7 +81,8 @@ class Comment(Base):
     __tablename__ = "comments"
     __table_args__ = (
         UniqueConstraint("author_id", "post_id", "idempotency_key"),
-        Index(None, "post_id", "sequence_number"),
+        # The included columns let an index-only scan count a post's visible comments.
+        Index(None, "post_id", "sequence_number", postgresql_include=["author_id", "hidden"]),
     )
 
     id: Mapped[UuidPrimaryKey]

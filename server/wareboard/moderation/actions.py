@@ -70,7 +70,6 @@ def hide_comment(post: Post, comment: Comment) -> None:
     if comment.hidden:
         return
     comment.hidden = True
-    post.comment_count -= 1
     publish_event(PostEventName.CHANGED, post)
 
 

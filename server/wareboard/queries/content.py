@@ -1,7 +1,7 @@
 """Loads one post or comment for a viewer, or raises `not_found`.
 
 A write to a post's likes, saves, comments or reports locks the post's row first. That keeps its
-counts exact and commits its comments in sequence order. To avoid deadlocks, a transaction locks
+like count exact and commits its comments in sequence order. To avoid deadlocks, a transaction locks
 accounts, then posts, then other rows.
 """
 

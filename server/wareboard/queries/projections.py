@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import InstrumentedAttribute
 
 from wareboard.models import Account, Comment, Like, Media, Post, Save
-from wareboard.visibility import VIEWER_ID
+from wareboard.visibility import IS_COMMENT_VISIBLE, VIEWER_ID
 
 
 def build_json_object(*columns: InstrumentedAttribute[Any]) -> ColumnElement[Any]:
@@ -40,11 +40,13 @@ SELECT_POSTS = select(
     Post.caption,
     Post.process,
     Post.like_count,
-    Post.comment_count,
     Post.hidden,
     Post.created_at,
     SELECT_PROFILE_JSON.where(Account.id == Post.author_id).label("author"),
     SELECT_PHOTOS_JSON.where(Media.post_id == Post.id).label("photos"),
+    select(func.count())
+    .where(Comment.post_id == Post.id, IS_COMMENT_VISIBLE)
+    .label("comment_count"),
     has_viewer_row(Like).label("liked"),
     has_viewer_row(Save).label("saved"),
 )
