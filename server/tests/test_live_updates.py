@@ -5,7 +5,7 @@ from contextlib import ExitStack
 
 import pytest
 import websocket
-from sqlalchemy import text
+from sqlalchemy import insert, text
 
 from dev.server.configuration import build_environment
 from dev.server.processes import run_api
@@ -16,7 +16,7 @@ from tests.support import (
     moderate_item,
 )
 from wareboard.extensions import db
-from wareboard.live.notifications import publish_event
+from wareboard.live.notifications import MAX_BULK_EVENTS, publish_event
 from wareboard.models import Post
 from wareboard.schemas.events import PostEventName
 
@@ -68,6 +68,15 @@ def assert_no_pending_event(socket, client):
     """Events arrive in commit order, so a new post's event is next only if none is pending."""
     sentinel_post = create_post(client)
     assert receive_event(socket) == build_event("post.created", sentinel_post)
+
+
+def terminate_listener_connection(database):
+    database.execute(
+        text("""
+            SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+            WHERE datname = current_database() AND query LIKE 'LISTEN%'
+        """)
+    ).one()
 
 
 @pytest.mark.parametrize("auth", [{}, {"token": "invalid"}, {"token": 1}])
@@ -162,6 +171,45 @@ def test_suspension_removes_the_authors_other_posts(connect_socket, author, mode
     assert receive_event(socket) == build_event("post.removed", post)
 
 
+def test_suspension_changes_the_posts_that_the_author_commented_on(
+    connect_socket, member, moderator, post
+):
+    create_comment(member, post)
+    reported_post = create_post(member)
+    socket = connect_socket(moderator)
+
+    moderate_item(moderator, reported_post, "suspend")
+
+    assert receive_event(socket) == build_event("post.removed", reported_post)
+    assert receive_event(socket) == build_event("post.changed", post)
+
+
+def test_post_of_a_suspended_author_emits_nothing(connect_socket, author, member, moderator, post):
+    create_comment(member, post)
+    moderate_item(moderator, create_post(author), "suspend")
+    socket = connect_socket(moderator)
+
+    member.delete("/account")
+
+    assert_no_pending_event(socket, moderator)
+
+
+def test_change_to_too_many_posts_disconnects_sockets(connect_socket, database, author, member):
+    values = {
+        "author_id": author.account_id,
+        "piece_title": "",
+        "stage": "formed",
+        "caption": "",
+        "search_vector": "",
+    }
+    database.execute(insert(Post), [values] * (MAX_BULK_EVENTS + 1))
+    socket = connect_socket(member)
+
+    author.delete("/account")
+
+    assert socket.recv() == DISCONNECT
+
+
 def test_revoked_session_is_disconnected_instead_of_notified(connect_socket, author, member):
     socket = connect_socket(member)
     member.post("/auth/logout")
@@ -171,16 +219,18 @@ def test_revoked_session_is_disconnected_instead_of_notified(connect_socket, aut
     assert socket.recv() == DISCONNECT
 
 
-def test_events_resume_after_the_listener_loses_its_connection(
-    connect_socket, database, author, member
-):
-    connect_socket(author)
-    database.execute(
-        text("""
-            SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
-            WHERE datname = current_database() AND query LIKE 'LISTEN%'
-        """)
-    ).one()
+def test_listener_outage_disconnects_sockets(connect_socket, database, member):
+    socket = connect_socket(member)
+
+    terminate_listener_connection(database)
+
+    assert socket.recv() == DISCONNECT
+
+
+def test_events_resume_after_a_listener_outage(connect_socket, database, author, member):
+    first_socket = connect_socket(member)
+    terminate_listener_connection(database)
+    first_socket.recv()
     socket = connect_socket(member)
 
     post = create_post(author)

@@ -6,9 +6,12 @@ from sqlalchemy import ColumnElement, func, select
 from wareboard.extensions import db
 from wareboard.models import Post
 from wareboard.schemas.events import PostEvent, PostEventName
+from wareboard.visibility import is_suspended
 
 CHANNEL = "post_events"
-# Bounds the events of one account deletion or suspension. Older posts update on their next fetch.
+# Closes every socket. Clients then reconnect and refetch their posts.
+DISCONNECT_PAYLOAD = "disconnect"
+# More events at once would delay all later events by several seconds.
 MAX_BULK_EVENTS = 100
 
 
@@ -31,8 +34,12 @@ def publish_event(name: PostEventName, post: Post, *, skip_author: bool = False)
 
 
 def publish_bulk_events(name: PostEventName, condition: ColumnElement[bool]) -> None:
-    newest_posts = db.session.scalars(
-        select(Post).where(condition).order_by(Post.sequence_number.desc()).limit(MAX_BULK_EVENTS)
+    """Publishes `name` for each post that matches `condition`, unless its author is suspended."""
+    posts = db.session.scalars(
+        select(Post).where(condition, ~is_suspended(Post.author_id)).limit(MAX_BULK_EVENTS + 1)
     ).all()
-    for post in newest_posts:
+    if len(posts) > MAX_BULK_EVENTS:
+        db.session.execute(select(func.pg_notify(CHANNEL, DISCONNECT_PAYLOAD)))
+        return
+    for post in posts:
         publish_event(name, post)

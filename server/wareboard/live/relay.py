@@ -11,11 +11,10 @@ from flask import Flask
 from pydantic import ValidationError
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy import ARRAY, Boolean, Uuid, any_, bindparam, func, select
-from sqlalchemy.exc import SQLAlchemyError
 
 from wareboard.authentication import Caller, decode_session_id, find_caller
 from wareboard.extensions import db
-from wareboard.live.notifications import CHANNEL, Notification
+from wareboard.live.notifications import CHANNEL, DISCONNECT_PAYLOAD, Notification
 from wareboard.models import AuthSession
 from wareboard.schemas.errors import ErrorCode
 from wareboard.schemas.events import SocketAuth
@@ -94,7 +93,8 @@ class EventRelay:
         while True:
             try:
                 self.relay_notifications()
-            except (psycopg.Error, SQLAlchemyError):
+            # An uncaught error would end the live updates of this process.
+            except Exception:
                 self.is_listening.clear()
                 self.app.logger.exception("LISTEN %s failed; reconnecting", CHANNEL)
                 time.sleep(RECONNECT_DELAY_SECONDS)
@@ -103,9 +103,13 @@ class EventRelay:
         connection_url = self.database_url.render_as_string(hide_password=False)
         with psycopg.connect(connection_url, autocommit=True, keepalives_idle=30) as connection:
             connection.execute(f"LISTEN {CHANNEL}")
+            # Sockets that are already open missed the events since the last listener failed.
+            self.disconnect_sockets(list(self.session_id_by_socket_id))
             self.is_listening.set()
             for message in connection.notifies():
-                if self.session_id_by_socket_id:
+                if message.payload == DISCONNECT_PAYLOAD:
+                    self.disconnect_sockets(list(self.session_id_by_socket_id))
+                elif self.session_id_by_socket_id:
                     self.emit_event(Notification.model_validate_json(message.payload))
 
     def emit_event(self, notification: Notification) -> None:
@@ -126,7 +130,11 @@ class EventRelay:
         for socket_id, session_id in session_id_by_socket_id.items():
             session = session_by_id.get(session_id)
             if session is None:
-                with self.app.app_context():
-                    flask_socketio.disconnect(socket_id, namespace="/")
+                self.disconnect_sockets([socket_id])
             elif session.can_see_post and session.account_id != skipped_account_id:
                 self.socketio.emit(notification.name.value, payload, to=socket_id)
+
+    def disconnect_sockets(self, socket_ids: list[str]) -> None:
+        with self.app.app_context():
+            for socket_id in socket_ids:
+                flask_socketio.disconnect(socket_id, namespace="/")

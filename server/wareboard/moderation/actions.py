@@ -40,9 +40,17 @@ def suspend_author(report_id: UUID) -> None:
     if author.is_moderator:
         raise ApiError(ErrorCode.AUTHOR_IS_MODERATOR, f"account {author.id} is a moderator")
     hide_item(report_id)
+    publish_suspension_events(author.id)
     author.is_suspended = True
     db.session.execute(delete(AuthSession).filter_by(account_id=author.id))
-    publish_bulk_events(PostEventName.REMOVED, Post.author_id == author.id)
+
+
+def publish_suspension_events(author_id: UUID) -> None:
+    """Call before setting `is_suspended`, which suppresses the events of the author's posts."""
+    is_own_post = Post.author_id == author_id
+    has_own_comment = Post.id.in_(select(Comment.post_id).filter_by(author_id=author_id))
+    publish_bulk_events(PostEventName.REMOVED, is_own_post)
+    publish_bulk_events(PostEventName.CHANGED, has_own_comment & ~is_own_post)
 
 
 def lock_report(report_id: UUID) -> tuple[Post, Report]:
