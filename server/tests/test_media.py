@@ -118,8 +118,8 @@ def test_invalid_image_is_refused_and_not_stored(member, settings, database, con
     assert (count_rows(database, Media), list_media_files(settings)) == (0, [])
 
 
-@pytest.mark.parametrize("size", [(10_000, 5001), (14_000, 14_000)])
-def test_image_over_fifty_megapixels_is_refused(member, size):
+@pytest.mark.parametrize("size", [(10_000, 5001), (14_000, 14_000), (65_536, 1), (1, 65_536)])
+def test_image_over_the_pixel_limits_is_refused(member, size):
     content = encode_image(Image.new("1", size), "PNG")
 
     assert get_error(upload_file(member, content)) == (422, "image_too_large")

@@ -13,6 +13,8 @@ from wareboard.schemas.media import MediaSize
 # Pillow's JPEG plugin also opens MPO, the multi-picture JPEG that some phones write.
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 50_000_000
+# The limit of JPEG. Resizing allocates about 30 bytes per row and column of the source.
+MAX_EDGE_PX = 65_535
 FULL_EDGE_PX = 2048
 THUMBNAIL_EDGE_PX = 512
 JPEG_QUALITY = 85
@@ -45,7 +47,7 @@ def get_bounded_size(image: Image.Image, max_edge_px: int) -> tuple[int, int]:
 def decode_image(stream: IO[bytes]) -> Image.Image:
     try:
         image = Image.open(stream, formats=ACCEPTED_FORMATS)
-        if image.width * image.height > MAX_PIXEL_COUNT:
+        if image.width * image.height > MAX_PIXEL_COUNT or max(image.size) > MAX_EDGE_PX:
             raise Image.DecompressionBombError
         # A large JPEG decodes several times faster at a reduced scale.
         image.draft(None, get_bounded_size(image, FULL_EDGE_PX))
@@ -53,7 +55,8 @@ def decode_image(stream: IO[bytes]) -> Image.Image:
         ImageOps.exif_transpose(image, in_place=True)
     except Image.DecompressionBombError as error:
         raise ApiError(
-            ErrorCode.IMAGE_TOO_LARGE, f"file has more than {MAX_PIXEL_COUNT} pixels"
+            ErrorCode.IMAGE_TOO_LARGE,
+            f"file exceeds {MAX_PIXEL_COUNT} pixels in total or {MAX_EDGE_PX} on one edge",
         ) from error
     except UnidentifiedImageError as error:
         raise ApiError(ErrorCode.INVALID_IMAGE, "file is not a JPEG, PNG or WebP image") from error
