@@ -1,14 +1,14 @@
 import { readBuildSettings } from './build-settings';
 
 const RELEASE_ENVIRONMENT = {
-  WAREBOARD_RELEASE: 'true',
+  EAS_BUILD_PROFILE: 'production',
   WAREBOARD_API_URL: 'https://api.example.com/',
   WAREBOARD_CONTACT_EMAIL: 'help@example.com',
 };
 
 describe('readBuildSettings', () => {
-  it('requires no value in a development build', () => {
-    expect(readBuildSettings({})).toEqual({});
+  it.each([undefined, 'development'])('requires no value for the profile %s', (profile) => {
+    expect(readBuildSettings({ EAS_BUILD_PROFILE: profile })).toEqual({});
   });
 
   it('returns the API URL without a trailing slash', () => {

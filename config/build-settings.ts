@@ -15,9 +15,14 @@ interface BuildSettings {
   contactEmail?: string;
 }
 
-/** Throws if `environment` lacks a value that a release needs. eas.json sets WAREBOARD_RELEASE. */
+/**
+ * Throws if `environment` lacks a value that a release needs. Only the build machine sets
+ * EAS_BUILD_PROFILE. A variable in eas.json would fail every build, because EAS CLI reads the app
+ * config once before it loads the other variables.
+ */
 export function readBuildSettings(environment: Record<string, string | undefined>): BuildSettings {
-  const schema = environment.WAREBOARD_RELEASE === 'true' ? releaseSchema : developmentSchema;
+  const { EAS_BUILD_PROFILE: profile = 'development' } = environment;
+  const schema = profile === 'development' ? developmentSchema : releaseSchema;
   const { data, error } = schema.safeParse(environment);
   if (error) throw new Error(z.prettifyError(error));
   return {
