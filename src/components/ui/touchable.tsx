@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -12,11 +14,20 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: a button role, and pressed and disabled states. */
-export function Touchable({ style, disabled, ...props }: TouchableProps): ReactNode {
+export function Touchable({ style, disabled, onPress, ...props }: TouchableProps): ReactNode {
+  const navigation = use(NavigationContext);
+
+  function handlePress(event: GestureResponderEvent): void {
+    // A screen still receives touches while it is being left, so a double tap would navigate twice.
+    if (navigation && !navigation.isFocused()) return;
+    onPress?.(event);
+  }
+
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={handlePress}
       style={({ pressed }) => [pressed && styles.pressed, disabled && styles.disabled, style]}
       {...props}
     />
