@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import type { Services } from '@/lib/services/services';
 
@@ -7,7 +7,7 @@ import { createNativeBackupServices } from './backup/native-backup-services';
 import { createNativeCommunityServices } from './community/native-community-services';
 import { openExpoSqliteConnection } from './expo-sqlite-connection';
 import { createNativeMediaServices } from './media/native-media-services';
-import { NativeDatePicker } from './native-date-picker';
+import { AndroidDatePicker, IosDatePicker } from './native-date-picker';
 import { nativeFileStore } from './native-file-store';
 import { NativePager } from './native-pager';
 
@@ -20,7 +20,7 @@ export function createNativeServices(): Services {
       await Share.share({ message: text });
     },
     Pager: NativePager,
-    DatePicker: NativeDatePicker,
+    DatePicker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,
     ...createNativeMediaServices(),
     ...createNativeBackupServices(),
     ...createNativeCommunityServices(),

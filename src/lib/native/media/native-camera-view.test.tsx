@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { createRef, useImperativeHandle } from 'react';
 
@@ -14,10 +14,19 @@ function renderCamera(props = {}) {
   });
   const ref = createRef();
   render(<NativeCameraView ref={ref} mode="photo" facing="back" flashMode="off" {...props} />);
+  fireEvent(screen.root, 'layout');
   return { handle: ref.current, libraryCamera, libraryProps: CameraView.mock.lastCall[0] };
 }
 
 describe('NativeCameraView', () => {
+  it('creates no CameraView before its first layout', () => {
+    CameraView.mockClear();
+
+    render(<NativeCameraView mode="photo" facing="back" flashMode="off" />);
+
+    expect(CameraView).not.toHaveBeenCalled();
+  });
+
   it.each([
     [
       { mode: 'photo', flashMode: 'on' },

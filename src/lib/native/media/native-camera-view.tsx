@@ -1,6 +1,6 @@
 import { CameraView } from 'expo-camera';
-import { useImperativeHandle, useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { CameraViewProps } from '@/lib/services/media-services';
 
@@ -14,6 +14,7 @@ export function NativeCameraView({
   onError,
 }: CameraViewProps): ReactNode {
   const cameraRef = useRef<CameraView>(null);
+  const [hasLayout, setHasLayout] = useState(false);
 
   useImperativeHandle(ref, () => ({
     takePhoto: async () => {
@@ -29,6 +30,11 @@ export function NativeCameraView({
     stopRecording: () => cameraRef.current?.stopRecording(),
   }));
 
+  // On Android, destroying a CameraView unbinds every camera, including that of its replacement.
+  // Waiting for a layout event creates the new view after the previous one is destroyed.
+  if (!hasLayout) {
+    return <View onLayout={() => setHasLayout(true)} style={StyleSheet.absoluteFill} />;
+  }
   return (
     <CameraView
       ref={cameraRef}
