@@ -2,6 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { pressButton } from '@tests/support/interactions';
 import { createTestApp, renderApp, restartApp } from '@tests/support/render-app';
+import { createTestPiece } from '@tests/support/test-records';
 
 describe('startup', () => {
   afterEach(() => jest.mocked(console.warn).mockRestore());
@@ -15,6 +16,17 @@ describe('startup', () => {
     await restartApp(app);
 
     expect(await screen.findByText('No pieces yet')).toBeVisible();
+  });
+
+  it('reuses the open database when the root remounts', async () => {
+    const app = await createTestApp();
+    jest.spyOn(app, 'openNotebookConnection');
+    await renderApp(app);
+    await screen.findByText('No pieces yet');
+
+    await restartApp(app);
+
+    expect(app.openNotebookConnection).toHaveBeenCalledTimes(1);
   });
 
   it('asks for an update when the database is from a newer app', async () => {
@@ -34,6 +46,23 @@ describe('startup', () => {
     await pressButton('Try again');
 
     expect(await screen.findByText('No pieces yet')).toBeVisible();
+  });
+
+  it('recovers on retry after a screen throws', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    const app = await createTestApp();
+    const piece = await createTestPiece(app.database, { title: 'Test mug' });
+    const pager = jest.spyOn(app, 'Pager').mockImplementation(() => {
+      throw new Error('render failed');
+    });
+    await renderApp(app, `/pieces/${piece.id}`);
+    await screen.findByText('Something went wrong');
+    pager.mockRestore();
+    consoleError.mockRestore();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Test mug')).toBeVisible();
   });
 
   it('leads from an unknown route to the Notebook', async () => {
