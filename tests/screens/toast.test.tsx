@@ -1,6 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
+import { showActionMenu } from '@/components/ui/action-menu';
 import { showToast } from '@/lib/feedback/toast';
 import { pressButton } from '@tests/support/interactions';
 import { advanceTime, createTestApp, renderApp } from '@tests/support/render-app';
@@ -19,6 +20,14 @@ describe('a toast', () => {
     await pressButton(/^Settings/);
 
     expect(screen.getByText('Saved')).toBeVisible();
+  });
+
+  it('is visible above an open sheet if it is an error', () => {
+    act(() => showActionMenu({ title: 'Menu', actions: [] }));
+
+    act(() => showToast({ message: 'Not saved', isError: true }));
+
+    expect(screen.getByText('Not saved')).toBeVisible();
   });
 
   it('keeps its timeout after navigation', async () => {

@@ -2,20 +2,28 @@ import { Portal, PortalProvider } from '@gorhom/portal';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
-import { useColors } from './theme';
+import { useToastStore } from '@/lib/feedback/toast';
+
+import { spacing, useColors } from './theme';
+import { ToastView } from './toast-view';
 
 export const OVERLAY_ANIMATION_MS = 180;
 
 const useOverlayCount = create(() => 0);
 
+export function useIsOverlayOpen(): boolean {
+  return useOverlayCount((count) => count > 0);
+}
+
 /** Renders overlays above `children`, which are hidden from screen readers while one is open. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
-  const overlayCount = useOverlayCount();
+  const isOverlayOpen = useIsOverlayOpen();
   return (
     <PortalProvider>
-      <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.fill}>
+      <View aria-hidden={isOverlayOpen} collapsable={false} style={styles.fill}>
         {children}
       </View>
     </PortalProvider>
@@ -57,8 +65,21 @@ export function Overlay({ onClose, children }: OverlayProps): ReactNode {
         style={StyleSheet.absoluteFill}
       >
         {children}
+        <ErrorToast />
       </View>
     </Portal>
+  );
+}
+
+/** An overlay covers the screen's toast, so it shows an error itself. */
+function ErrorToast(): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { toast } = useToastStore();
+  if (!toast?.isError) return null;
+  return (
+    <View style={[styles.toastContainer, { top: insets.top + spacing.sm }]}>
+      <ToastView {...toast} />
+    </View>
   );
 }
 
@@ -77,4 +98,5 @@ export function Scrim({ onPress }: { onPress: () => void }): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  toastContainer: { position: 'absolute', left: 0, right: 0 },
 });

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { createContext, use, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import {
@@ -28,7 +27,6 @@ interface ScreenProps {
 export function Screen({ header, footer, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const tabBarHeight = use(TabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = tabBarHeight > 0 ? 0 : insets.bottom;
@@ -44,7 +42,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
           {children}
         </FooterHeightContext>
         <KeyboardStickyView offset={keyboardOffset} style={styles.toastContainer}>
-          {isFocused && <ToastHost />}
+          <ToastHost />
         </KeyboardStickyView>
       </View>
       {!!footer && (

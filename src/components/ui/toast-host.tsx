@@ -1,65 +1,16 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { dismissToast, useToastStore } from '@/lib/feedback/toast';
+import { useToastStore } from '@/lib/feedback/toast';
 
-import { Icon } from './icon';
-import { Text } from './text';
-import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing } from './theme';
-import { Touchable } from './touchable';
+import { useIsOverlayOpen } from './overlay';
+import { ToastView } from './toast-view';
 
+/** Shows the current toast on the focused screen, except an error that an overlay is showing. */
 export function ToastHost(): ReactNode {
-  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const isOverlayOpen = useIsOverlayOpen();
   const { toast } = useToastStore();
-
-  if (!toast) return null;
-  const { message, isError, action } = toast;
-  return (
-    <Animated.View entering={FadeIn.duration(150)} style={styles.toast}>
-      {isError && <Icon name="alert-circle" size={20} color="background" />}
-      <Text
-        role="alert"
-        variant="label"
-        color="background"
-        numberOfLines={4}
-        style={styles.message}
-      >
-        {message}
-      </Text>
-      {action && (
-        <Touchable
-          style={styles.action}
-          onPress={() => {
-            dismissToast();
-            action.onPress();
-          }}
-        >
-          <Text variant="bodyStrong" color="background">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
-    </Animated.View>
-  );
+  if (!toast || !isFocused || (toast.isError && isOverlayOpen)) return null;
+  return <ToastView {...toast} />;
 }
-
-const useStyles = createStylesHook((colors) => ({
-  toast: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginHorizontal: spacing.lg,
-    marginBottom: spacing.md,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.input,
-    backgroundColor: colors.text,
-  },
-  message: { flex: 1, marginVertical: spacing.md },
-  action: {
-    minHeight: MIN_TOUCH_SIZE,
-    minWidth: MIN_TOUCH_SIZE,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-  },
-}));
