@@ -36,10 +36,10 @@ export function PermissionNotice({ name, onOpenSettings }: PermissionNoticeProps
   const styles = useStyles();
   const { icon, title, message } = PERMISSION_EXPLANATIONS[name];
   return (
-    <View aria-live="polite" style={styles.notice}>
+    <View style={styles.notice}>
       <Icon name={icon} size={22} color="textSecondary" />
       <View style={styles.content}>
-        <Text role="alert" variant="bodyStrong">
+        <Text role="alert" aria-live="polite" variant="bodyStrong">
           {title}
         </Text>
         <Text variant="caption" color="textSecondary">

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -24,7 +24,12 @@ const TABS: { routeName: string; label: string; icon: IconName; selectedIcon: Ic
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      // iOS has no trait for 'tab' or 'tablist'. VoiceOver identifies tabs by this native parent.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+      collapsable={false}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {TABS.map(({ routeName, label, icon, selectedIcon }) => {
         const route = state.routes.find(({ name }) => name === routeName);
         if (!route) return null;

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay, OVERLAY_ANIMATION_MS, Scrim } from './overlay';
 import { Text } from './text';
 import { createStylesHook, radii, spacing } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 interface DialogProps {
   title: string;
@@ -18,6 +19,7 @@ interface DialogProps {
 export function Dialog({ title, onClose, children }: DialogProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useAnnouncement(title);
   return (
     <Overlay onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>

@@ -1,7 +1,8 @@
 import { useMemo, useRef, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
+import { showActionMenu } from './action-menu';
 import { Field, type FieldProps } from './field';
 import { FieldButton } from './field-button';
 import { Icon } from './icon';
@@ -37,9 +38,24 @@ export function SelectField<Value extends string>({
   );
   type Item = (typeof items)[number];
 
-  function openList(): void {
+  function selectItem(item: Item): void {
+    if (item.value !== value) onChange(item.value);
+  }
+
+  async function openList(): Promise<void> {
     Keyboard.dismiss();
-    dropdownRef.current?.open();
+    const isVoiceOverOn =
+      Platform.OS === 'ios' && (await AccessibilityInfo.isScreenReaderEnabled());
+    if (!isVoiceOverOn) return dropdownRef.current?.open();
+    // Dropdown's list is inside one accessibility element, so VoiceOver cannot reach its items.
+    showActionMenu({
+      title: fieldProps.label,
+      actions: items.map((item) => ({
+        label: item.label,
+        isSelected: item.value === value,
+        onPress: () => selectItem(item),
+      })),
+    });
   }
 
   return (
@@ -54,7 +70,7 @@ export function SelectField<Value extends string>({
           labelField="label"
           valueField="value"
           value={value}
-          onChange={(item: Item) => item.value !== value && onChange(item.value)}
+          onChange={selectItem}
           style={styles.hiddenTrigger}
           selectedTextProps={{ 'aria-hidden': true }}
           backgroundColor={colors.scrim}
@@ -69,7 +85,7 @@ export function SelectField<Value extends string>({
           flatListProps={{
             accessibilityLabel: fieldProps.label,
             initialNumToRender: items.length,
-            stickyHeaderIndices: [0],
+            // Not sticky: Dropdown scrolls the selected item to the top, where it would be covered.
             ListHeaderComponent: (
               <Text role="heading" variant="heading" style={styles.listTitle}>
                 {fieldProps.label}
@@ -91,7 +107,7 @@ export function SelectField<Value extends string>({
           placeholder={emptyLabel}
           icon="chevron-down"
           isInvalid={!!fieldProps.error}
-          onPress={openList}
+          onPress={() => void openList()}
         />
       </View>
     </Field>

@@ -8,6 +8,7 @@ import { IconButton } from './icon-button';
 import { Overlay, OVERLAY_ANIMATION_MS, Scrim } from './overlay';
 import { Text } from './text';
 import { createStylesHook, radii, spacing } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 interface SheetProps {
   title: string;
@@ -20,6 +21,7 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useAnnouncement(title);
   return (
     <Overlay onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>

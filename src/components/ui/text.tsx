@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { LiveText } from './live-text';
 import { typography, useColors, type ColorName } from './theme';
 
 interface TextProps extends NativeTextProps {
@@ -21,8 +22,9 @@ export function Text({
 }: TextProps): ReactNode {
   const colors = useColors();
   const isTitle = variant === 'largeTitle' || variant === 'title';
+  const TextComponent = props['aria-live'] ? LiveText : NativeText;
   return (
-    <NativeText
+    <TextComponent
       maxFontSizeMultiplier={isTitle ? MAX_TITLE_SCALE : undefined}
       style={[
         typography[variant],
