@@ -44,7 +44,7 @@ export default function SettingsRoute(): ReactNode {
         </Field>
         <Field
           label="Cone temperatures"
-          hint="For Orton self-supporting cones at 60 °C (108 °F) an hour."
+          hint="For Orton self-supporting cones at 60&nbsp;°C (108&nbsp;°F) an hour."
         >
           <SegmentedControl
             label="Cone temperatures"

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { DarkScheme } from '@/components/media/dark-screen';
 import { MediaViewer } from '@/components/media/viewer/media-viewer';
 import { RecordLoader } from '@/components/ui/query-states';
-import { ForceDarkContext } from '@/components/ui/theme';
 import type { Media } from '@/lib/database/schema';
 import { viewerParamsSchema } from '@/lib/media/media-routes';
 import { useOwnerMedia } from '@/lib/media/use-media';
@@ -22,10 +22,10 @@ export default function MediaViewerRoute(): ReactNode {
     refetch,
   };
   return (
-    <ForceDarkContext value>
+    <DarkScheme>
       <RecordLoader query={query} noun="photo">
         {(items) => <MediaViewer items={items} initialMediaId={id} />}
       </RecordLoader>
-    </ForceDarkContext>
+    </DarkScheme>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View, type DimensionValue, type ViewStyle } from 'react-nat
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { darkColors, ForceDarkContext, radii, spacing } from '@/components/ui/theme';
+import { darkColors, IsDarkContext, radii, spacing } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/touchable';
 import type { Media } from '@/lib/database/schema';
 import { formatDuration } from '@/lib/media/format-media';
@@ -44,14 +44,14 @@ interface BadgeProps {
 
 function Badge({ icon, text, style }: BadgeProps): ReactNode {
   return (
-    <ForceDarkContext value>
+    <IsDarkContext value>
       <View style={[styles.badge, style]}>
         <Icon name={icon} size={11} />
         <Text variant="captionStrong" maxFontSizeMultiplier={1.3}>
           {text}
         </Text>
       </View>
-    </ForceDarkContext>
+    </IsDarkContext>
   );
 }
 

@@ -30,7 +30,12 @@ export function FieldButton({
     <Touchable
       aria-label={`${label}: ${valueText ?? placeholder}`}
       onPress={onPress}
-      style={[inputStyles.outline, inputStyles.row, isInvalid && inputStyles.invalid]}
+      style={[
+        inputStyles.outline,
+        inputStyles.row,
+        styles.button,
+        isInvalid && inputStyles.invalid,
+      ]}
     >
       <Text
         color={valueText === null ? 'textSecondary' : 'text'}
@@ -45,5 +50,6 @@ export function FieldButton({
 }
 
 const styles = StyleSheet.create({
+  button: { gap: spacing.xs, paddingRight: spacing.sm },
   value: { flex: 1, paddingVertical: spacing.xs },
 });

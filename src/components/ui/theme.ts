@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import type { Stage } from '@/lib/domain/stages';
 
@@ -68,16 +68,11 @@ export const typography = {
   captionStrong: { fontFamily: 'Inter-Medium', fontSize: 13, lineHeight: 18 },
 } satisfies Record<string, TextStyle>;
 
-/** True in a subtree that is dark whatever the system setting, such as the camera. */
-export const ForceDarkContext = createContext(false);
-
-export function useIsDark(): boolean {
-  const isForcedDark = use(ForceDarkContext);
-  return useColorScheme() === 'dark' || isForcedDark;
-}
+/** The root provides the system setting. A subtree such as the camera overrides it. */
+export const IsDarkContext = createContext(false);
 
 export function useColors(): Colors {
-  return useIsDark() ? darkColors : lightColors;
+  return use(IsDarkContext) ? darkColors : lightColors;
 }
 
 /** Builds the styles once for each color scheme, and returns a hook that selects between them. */
@@ -87,6 +82,6 @@ export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   const lightStyles = StyleSheet.create(buildStyles(lightColors));
   const darkStyles = StyleSheet.create(buildStyles(darkColors));
   return function useStyles() {
-    return useIsDark() ? darkStyles : lightStyles;
+    return use(IsDarkContext) ? darkStyles : lightStyles;
   };
 }

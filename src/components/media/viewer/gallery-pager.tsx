@@ -67,7 +67,8 @@ export function GalleryPager<Item extends GalleryPage>({
         onTap={onTap}
         onSwipe={(direction) => direction === 'down' && navigateBack()}
         renderItem={(item, itemIndex) => (
-          <View aria-hidden={itemIndex !== index} style={getFrameSize(item)}>
+          // Without `collapsable`, toggling `aria-hidden` detaches and reattaches the native image.
+          <View aria-hidden={itemIndex !== index} collapsable={false} style={getFrameSize(item)}>
             {renderItem(item, itemIndex)}
           </View>
         )}
