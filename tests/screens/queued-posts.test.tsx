@@ -51,6 +51,16 @@ describe('a queued post', () => {
     expect(await screen.findByTestId('post-card')).toHaveTextContent(/Test mug/);
   });
 
+  it('shows when a Retry-After delay ends, with Retry disabled', async () => {
+    const error = new ApiError('rate_limited', 'limit exceeded', { retryAfterSeconds: 600 });
+    network.failNext('uploadMedia', error);
+
+    await renderApp(app, '/feed');
+
+    expect(await screen.findByText(/will post after \d+:\d\d/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeDisabled();
+  });
+
   it('is retried without its backoff when the app returns to the foreground', async () => {
     network.failNext('uploadMedia');
     await renderApp(app, '/feed');

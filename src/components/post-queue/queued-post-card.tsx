@@ -12,6 +12,7 @@ import { useIsOnline } from '@/lib/accounts/use-connectivity';
 import { useUploadProgress } from '@/lib/accounts/use-queued-posts';
 import type { QueuedPost } from '@/lib/post-queue/queued-post';
 import { describeQueuedPost } from '@/lib/post-queue/queued-post-status';
+import { canRetryPost } from '@/lib/post-queue/retry-policy';
 
 import { confirmDiscardPost } from './confirm-discard-post';
 
@@ -53,7 +54,7 @@ export function QueuedPostCard({ post }: { post: QueuedPost }): ReactNode {
         <Button
           variant="text"
           label="Retry"
-          disabled={isSending || !isOnline}
+          disabled={isSending || !isOnline || !canRetryPost(post)}
           onPress={() => void session.postQueue.retryPost(post.id).catch(session.showError)}
         />
       </View>

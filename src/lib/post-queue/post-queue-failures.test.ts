@@ -108,6 +108,20 @@ describe('Retry-After', () => {
     expect(network.countCalls('createPost')).toBe(1);
   });
 
+  it('holds through retryPost', async () => {
+    await fixture.queue.retryPost(fixture.posts[0].id);
+    await jest.advanceTimersByTimeAsync(599_000);
+
+    expect(network.countCalls('createPost')).toBe(1);
+  });
+
+  it('also delays a later post', async () => {
+    await fixture.addPost({ caption: 'Second' });
+    await jest.advanceTimersByTimeAsync(599_000);
+
+    expect(network.countCalls('createPost')).toBe(1);
+  });
+
   it('ends with a retry', async () => {
     await jest.advanceTimersByTimeAsync(600_000);
 

@@ -11,7 +11,7 @@ import type { NetworkMonitor } from '@/lib/services/community-services';
 import { publishPost } from './publish-post';
 import type { QueueStorage } from './queue-storage';
 import { isDuplicatePost, type PostDraft, type QueuedPost } from './queued-post';
-import { buildSendFailure, clearBackoff, getSendTime } from './retry-policy';
+import { buildSendFailure, canRetryPost, clearBackoff, getSendTime } from './retry-policy';
 
 interface PostQueueState {
   /** Oldest first. */
@@ -66,8 +66,13 @@ export class PostQueue {
     return isAdded;
   }
 
+  /** Sends a failed post again. It does not shorten a Retry-After delay. */
   async retryPost(postId: string): Promise<void> {
-    await this.updatePost(postId, { failure: null });
+    await this.updatePosts((posts) =>
+      posts.map((post) =>
+        post.id === postId && canRetryPost(post) ? { ...post, failure: null } : post,
+      ),
+    );
     this.startSending();
   }
 
@@ -108,14 +113,15 @@ export class PostQueue {
   private async sendDuePosts(): Promise<void> {
     clearTimeout(this.retryTimer);
     while (!this.isClosed && this.networkMonitor.isOnline()) {
-      const duePost = this.store.getState().posts.find((post) => getSendTime(post) <= Date.now());
-      if (!duePost) return this.scheduleRetry();
+      const { posts } = this.store.getState();
+      const duePost = posts.find((post) => getSendTime(post, posts) <= Date.now());
+      if (!duePost) return this.scheduleRetry(posts);
       await this.sendPost(duePost);
     }
   }
 
-  private scheduleRetry(): void {
-    const retryAt = Math.min(...this.store.getState().posts.map(getSendTime));
+  private scheduleRetry(posts: QueuedPost[]): void {
+    const retryAt = Math.min(...posts.map((post) => getSendTime(post, posts)));
     if (retryAt === Infinity) return;
     this.retryTimer = setTimeout(() => this.startSending(), retryAt - Date.now());
   }
@@ -149,8 +155,7 @@ export class PostQueue {
     // An earlier attempt published the post, and its author has deleted it since.
     if (hasErrorCode(error, 'post_deleted')) return this.removePost(post.id);
     if (!(error instanceof UserError)) this.logFailure('publishPost', error);
-    const attemptCount = (post.failure?.attemptCount ?? 0) + 1;
-    return this.updatePost(post.id, { failure: buildSendFailure(error, attemptCount) });
+    return this.updatePost(post.id, { failure: buildSendFailure(post, error) });
   }
 
   private removePost(postId: string): Promise<void> {

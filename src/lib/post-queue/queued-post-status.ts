@@ -16,8 +16,13 @@ export function describeQueuedPost(
   }
   if (failure?.kind === 'permanent') return `Not posted. ${failure.userMessage}`;
   if (!isOnline) return 'Queued. It will post when you’re back online.';
-  if (failure?.kind === 'throttled')
-    return 'Queued. The community asked for a pause, so it will post a little later.';
+  if (failure?.kind === 'throttled') {
+    const time = new Date(failure.retryAt).toLocaleTimeString(undefined, {
+      hour: 'numeric',
+      minute: '2-digit',
+    });
+    return `Queued. The community asked for a pause, so it will post after ${time}.`;
+  }
   if (failure) return 'Queued. It didn’t go through yet, so it will be tried again shortly.';
   return 'Queued';
 }

@@ -17,18 +17,14 @@ export interface QueuedPhoto {
   remoteKey: string | null;
 }
 
-export interface SendFailure {
-  /**
-   * What ends the wait. 'transient': `retryAt`, a reconnect or the app returning to the foreground.
-   * 'throttled': `retryAt` only. 'permanent': nothing but the user.
-   */
-  kind: 'transient' | 'throttled' | 'permanent';
-  userMessage: string;
-  /** The number of consecutive failed attempts. */
-  attemptCount: number;
-  /** In epoch milliseconds. Null if `kind` is 'permanent'. */
-  retryAt: number | null;
-}
+/** `retryAt` is in epoch milliseconds. */
+export type SendFailure =
+  // Retried at `retryAt`, or earlier on a reconnect, on a return to the foreground or by the user.
+  | { kind: 'transient'; retryAt: number; backoffMs: number }
+  // Retried no earlier than `retryAt`, which comes from the Retry-After header.
+  | { kind: 'throttled'; retryAt: number }
+  // Retried only by the user.
+  | { kind: 'permanent'; userMessage: string };
 
 export interface QueuedPost {
   /** Also the idempotency key. */

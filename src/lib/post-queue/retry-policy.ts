@@ -20,20 +20,33 @@ function isPermanentError(error: unknown): boolean {
   return error instanceof UserError && !isRetryable;
 }
 
-/** Decides when to retry after `error` ended failed attempt number `attemptCount`. */
-export function buildSendFailure(error: unknown, attemptCount: number): SendFailure {
-  const failure = { userMessage: getApiErrorMessage(error), attemptCount };
-  if (isPermanentError(error)) return { ...failure, kind: 'permanent', retryAt: null };
+/** Decides when to retry after `error` ended an attempt to send `post`. */
+export function buildSendFailure({ failure }: QueuedPost, error: unknown): SendFailure {
+  if (isPermanentError(error)) return { kind: 'permanent', userMessage: getApiErrorMessage(error) };
   if (error instanceof ApiError && error.retryAfterSeconds) {
-    return { ...failure, kind: 'throttled', retryAt: Date.now() + error.retryAfterSeconds * 1000 };
+    return { kind: 'throttled', retryAt: Date.now() + error.retryAfterSeconds * 1000 };
   }
-  const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** (attemptCount - 1), MAX_BACKOFF_MS);
-  return { ...failure, kind: 'transient', retryAt: Date.now() + backoffMs };
+  const backoffMs =
+    failure?.kind === 'transient'
+      ? Math.min(failure.backoffMs * 2, MAX_BACKOFF_MS)
+      : INITIAL_BACKOFF_MS;
+  return { kind: 'transient', backoffMs, retryAt: Date.now() + backoffMs };
 }
 
-/** Returns the earliest time to send `post`, in epoch milliseconds. */
-export function getSendTime({ failure }: QueuedPost): number {
-  return failure ? (failure.retryAt ?? Infinity) : 0;
+/**
+ * Returns the earliest time to send `post`, in epoch milliseconds. The server limits the account,
+ * so a Retry-After for any of `queuedPosts` applies.
+ */
+export function getSendTime(post: QueuedPost, queuedPosts: QueuedPost[]): number {
+  if (post.failure?.kind === 'permanent') return Infinity;
+  const throttleEndTimes = queuedPosts.map(({ failure }) =>
+    failure?.kind === 'throttled' ? failure.retryAt : 0,
+  );
+  return Math.max(post.failure?.retryAt ?? 0, ...throttleEndTimes);
+}
+
+export function canRetryPost({ failure }: QueuedPost): boolean {
+  return failure !== null && failure.kind !== 'throttled';
 }
 
 export function clearBackoff(post: QueuedPost): QueuedPost {
