@@ -27,17 +27,21 @@ const browserNetworkMonitor: NetworkMonitor = {
   },
 };
 
+/** The browser owns the image cache, and a page cannot clear it. */
+const clearImageCache = (): Promise<void> => Promise.resolve();
+
 const uploadFile = createFetchUpload(async (fileUri) => (await fetch(fileUri)).blob());
 
 export function createPreviewCommunityServices(): CommunityServices {
   if (isFakeApiSelected()) {
     const { createFeedApi, network } = createSampleFeedServer();
-    return { createFeedApi, tokenStore, networkMonitor: network };
+    return { createFeedApi, tokenStore, networkMonitor: network, clearImageCache };
   }
   return {
     createFeedApi: (credentials) =>
       new HttpFeedApi({ baseUrl: getPreviewApiUrl(), credentials, uploadFile }),
     tokenStore,
     networkMonitor: browserNetworkMonitor,
+    clearImageCache,
   };
 }

@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
-import { storeSignIn } from '@/lib/accounts/account-storage';
 import { pressButton } from '@tests/support/interactions';
 import { advanceTime, renderApp, restartApp } from '@tests/support/render-app';
+import { storeSignIn } from '@tests/support/test-community';
 import { createFeedTestApp } from '@tests/support/test-community-feed';
 
 it('acceptance 9: a like that the server fails restores the count and shows an error', async () => {

@@ -17,5 +17,6 @@ export function createTestCommunityServices() {
     createFeedApi: feedServer.createFeedApi,
     networkMonitor: feedServer.network,
     tokenStore: createMemoryTokenStore(),
+    clearImageCache: jest.fn().mockResolvedValue(undefined),
   };
 }

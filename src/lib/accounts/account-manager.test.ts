@@ -119,6 +119,12 @@ describe.each([
     expect(await listQueuedPhotos(services, mara)).toEqual([]);
   });
 
+  it('deletes the downloaded photos', async () => {
+    await changeAccount();
+
+    expect(services.clearImageCache).toHaveBeenCalled();
+  });
+
   it('never publishes a post whose upload was in flight', async () => {
     const finishUpload = network.holdNextResponse('uploadMedia');
     await getState().session.postQueue.addPost(await createTestDraft(services));
@@ -185,6 +191,16 @@ describe('a late result for the previous account', () => {
     });
   });
 
+  it("keeps the active account's downloaded photos on a 401", async () => {
+    startSlowRequestWithRevokedToken();
+    await manager.activateAccount(theo.account.id);
+    services.clearImageCache.mockClear();
+
+    await flushBackgroundWork();
+
+    expect(services.clearImageCache).not.toHaveBeenCalled();
+  });
+
   it('shows no toast', async () => {
     const { showError } = getState().session;
     await manager.activateAccount(theo.account.id);
@@ -205,6 +221,10 @@ describe('a 401 for the active account', () => {
 
   it('signs it out without activating another account', () => {
     expect(getState()).toMatchObject({ session: null, accounts: [theo.account] });
+  });
+
+  it('deletes its downloaded photos', () => {
+    expect(services.clearImageCache).toHaveBeenCalled();
   });
 
   it('keeps its posts across a restart and sends them when it signs in again', async () => {

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import { ApiError } from '@/lib/api/api-error';
+import { ApiError, logUnlessApiError } from '@/lib/api/api-error';
 import type { Account, SignInResult } from '@/lib/api/api-types';
 import { logError } from '@/lib/errors/log-error';
 import { QueueStorage } from '@/lib/post-queue/queue-storage';
@@ -13,7 +13,7 @@ import {
   type AccountList,
 } from './account-storage';
 import { deletePersistedQueries } from './query-persistence';
-import { deleteSessionData, openSession, type Session, type SessionServices } from './session';
+import { openSession, type Session, type SessionServices } from './session';
 
 export interface AccountState extends AccountList {
   /** True during startup and while the active account changes. */
@@ -60,7 +60,7 @@ export class AccountManager {
     });
   }
 
-  /** Deletes the query cache and the post queue of the previous account, if it is another account. */
+  /** Deletes the Feed cache and the post queue of the previous account, if it is another account. */
   activateAccount(accountId: string): Promise<void> {
     return this.changeSession(async () => {
       const account = this.findAccount(accountId);
@@ -71,8 +71,10 @@ export class AccountManager {
       }
       const previousId = this.state.currentAccount?.id;
       await this.closeSession();
-      if (previousId && previousId !== accountId)
-        await deleteSessionData(this.services, previousId);
+      if (previousId && previousId !== accountId) {
+        await this.deleteFeedCache(previousId);
+        await this.deletePostQueue(previousId);
+      }
       await this.saveAccountList({ currentAccount: account });
       await this.startSession(account, token);
     });
@@ -83,7 +85,7 @@ export class AccountManager {
     return this.changeSession(async () => {
       const { session, currentAccount } = this.state;
       await this.removeAccount(accountId);
-      await deleteSessionData(this.services, accountId);
+      await this.deletePostQueue(accountId);
       if (currentAccount?.id !== accountId) return;
       await this.saveAccountList({ currentAccount: null });
       session?.api.logOut().catch((error: unknown) => logUnlessApiError('logOut', error));
@@ -167,8 +169,17 @@ export class AccountManager {
     await this.saveAccountList({
       accounts: this.state.accounts.filter(({ id }) => id !== accountId),
     });
-    await deletePersistedQueries(accountId);
     await this.services.tokenStore.deleteToken(accountId);
+    await this.deleteFeedCache(accountId);
+  }
+
+  private async deleteFeedCache(accountId: string): Promise<void> {
+    await deletePersistedQueries(accountId);
+    if (this.state.currentAccount?.id === accountId) await this.services.clearImageCache();
+  }
+
+  private deletePostQueue(accountId: string): Promise<void> {
+    return new QueueStorage(this.services, accountId).deleteQueue();
   }
 
   private async saveAccountList(changes: Partial<AccountList>): Promise<void> {
@@ -176,9 +187,4 @@ export class AccountManager {
     await writeAccountList({ accounts, currentAccount, ...changes });
     this.store.setState(changes);
   }
-}
-
-/** A background request is expected to fail while the server is unreachable. */
-function logUnlessApiError(operation: string, error: unknown): void {
-  if (!(error instanceof ApiError)) logError(operation, error);
 }

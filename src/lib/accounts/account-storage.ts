@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import type { Account, SignInResult } from '@/lib/api/api-types';
-import type { Services } from '@/lib/services/services';
+import type { Account } from '@/lib/api/api-types';
 import { readStoredValue, writeStoredValue } from '@/lib/settings/stored-value';
 
 const ACCOUNTS_STORAGE_KEY = 'accounts';
@@ -31,16 +30,4 @@ export function upsertAccount(accounts: Account[], account: Account): Account[] 
   return accounts.some(({ id }) => id === account.id)
     ? accounts.map((other) => (other.id === account.id ? account : other))
     : [...accounts, account];
-}
-
-/** Stores the token and makes `account` the current account. */
-export async function storeSignIn(
-  { tokenStore }: Pick<Services, 'tokenStore'>,
-  { token, account }: SignInResult,
-): Promise<AccountList> {
-  await tokenStore.writeToken(account.id, token);
-  const { accounts } = await readAccountList();
-  const accountList = { accounts: upsertAccount(accounts, account), currentAccount: account };
-  await writeAccountList(accountList);
-  return accountList;
 }

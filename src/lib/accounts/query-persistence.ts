@@ -20,11 +20,11 @@ function keepFirstPage({ pages, pageParams }: InfiniteData<unknown>): InfiniteDa
   return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
 }
 
-/** Stores each query as stale and without the error of its last fetch. */
+/** Stores each query without the error of its last fetch. */
 function serializeClient(client: PersistedClient): string {
   const queries = client.clientState.queries.map((query) => ({
     ...query,
-    state: { ...query.state, status: 'success', error: null, isInvalidated: true },
+    state: { ...query.state, status: 'success', error: null },
   }));
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }

@@ -8,9 +8,7 @@ import { PostQueue } from '@/lib/post-queue/post-queue';
 import { QueueStorage, type QueueStorageServices } from '@/lib/post-queue/queue-storage';
 import type { CommunityServices } from '@/lib/services/community-services';
 
-import { deletePersistedQueries, startQueryPersistence } from './query-persistence';
-
-const STALE_TIME_MS = 30_000;
+import { startQueryPersistence } from './query-persistence';
 
 export type SessionServices = CommunityServices & QueueStorageServices;
 
@@ -34,7 +32,7 @@ export interface Session {
 function createSessionQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', staleTime: STALE_TIME_MS, retry: false },
+      queries: { networkMode: 'always', retry: false },
       mutations: { networkMode: 'always' },
     },
   });
@@ -52,7 +50,6 @@ export async function openSession(
     api,
     services.networkMonitor,
   );
-  postQueue.subscribeToPublished(() => void queryClient.invalidateQueries({ refetchType: 'none' }));
   await postQueue.open();
   const stopQueryPersistence = await startQueryPersistence(queryClient, account.id);
   let isClosed = false;
@@ -73,13 +70,4 @@ export async function openSession(
       await postQueue.close();
     },
   };
-}
-
-/** Deletes the stored query cache and post queue of `accountId`, whose session must be closed. */
-export async function deleteSessionData(
-  services: SessionServices,
-  accountId: string,
-): Promise<void> {
-  await deletePersistedQueries(accountId);
-  await new QueueStorage(services, accountId).deleteQueue();
 }

@@ -1,3 +1,4 @@
+import { logError } from '@/lib/errors/log-error';
 import { UserError } from '@/lib/errors/user-error';
 import { formatCount } from '@/lib/text/format-text';
 
@@ -69,4 +70,9 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean 
 /** Returns the text to display after `error` made a community action fail. */
 export function getApiErrorMessage(error: unknown): string {
   return error instanceof UserError ? error.userMessage : 'Something went wrong. Try again.';
+}
+
+/** For background requests, which are expected to fail while the server is unreachable. */
+export function logUnlessApiError(operation: string, error: unknown): void {
+  if (!(error instanceof ApiError)) logError(operation, error);
 }

@@ -20,4 +20,6 @@ export interface CommunityServices {
   createFeedApi: (credentials: Credentials | null) => FeedApi;
   tokenStore: TokenStore;
   networkMonitor: NetworkMonitor;
+  /** Deletes the downloaded photos. All accounts share one image cache. */
+  clearImageCache: () => Promise<void>;
 }

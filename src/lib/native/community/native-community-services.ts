@@ -2,6 +2,7 @@ import { HttpFeedApi } from '@/lib/api/http-feed-api';
 import type { CommunityServices } from '@/lib/services/community-services';
 
 import { getApiUrl } from './api-url';
+import { clearImageCache } from './image-cache';
 import { uploadNativeFile } from './native-upload';
 import { createNetInfoMonitor } from './net-info-monitor';
 import { secureTokenStore } from './secure-token-store';
@@ -12,5 +13,6 @@ export function createNativeCommunityServices(): CommunityServices {
       new HttpFeedApi({ baseUrl: getApiUrl(), credentials, uploadFile: uploadNativeFile }),
     tokenStore: secureTokenStore,
     networkMonitor: createNetInfoMonitor(),
+    clearImageCache,
   };
 }
