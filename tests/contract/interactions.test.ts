@@ -47,6 +47,12 @@ describe.each(BACKENDS)('%s', (_name, startBackend) => {
       expect([firstPage.items, lastPage.items]).toEqual([[question], [answer]]);
     });
 
+    it('returns the original comment for a repeated idempotencyKey', async () => {
+      const comment = await reader.api.createComment(post.id, 'Lovely rim', 'comment-key');
+
+      expect(await reader.api.createComment(post.id, 'Lovely rim', 'comment-key')).toEqual(comment);
+    });
+
     it('deletes a comment for its author', async () => {
       const comment = await reader.api.createComment(post.id, 'Lovely rim');
 

@@ -4,6 +4,11 @@ import { pressButton, pressControl, typeText } from '@tests/support/interactions
 import { renderApp } from '@tests/support/render-app';
 import { createFeedTestApp, scrollList, TEST_PROCESS } from '@tests/support/test-community-feed';
 
+async function sendComment(text) {
+  await typeText('Add a comment', text);
+  await pressButton('Send comment');
+}
+
 describe('Post Detail', () => {
   it('shows how the piece was made', async () => {
     const { app, post } = await createFeedTestApp({ postFields: { process: TEST_PROCESS } });
@@ -77,12 +82,44 @@ describe('comments', () => {
     expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('Lovely rim');
   });
 
+  it('posts a comment once when it is sent again after a lost response', async () => {
+    const { app, network, author, post } = await createFeedTestApp();
+    await renderApp(app, `/posts/${post.id}`);
+    network.loseNextResponse('createComment');
+    await sendComment('Lovely rim');
+
+    await pressButton('Send comment');
+
+    expect(await author.api.getPost(post.id)).toMatchObject({ commentCount: 1 });
+  });
+
+  it('posts the same text twice when both requests succeed', async () => {
+    const { app, author, post } = await createFeedTestApp();
+    await renderApp(app, `/posts/${post.id}`);
+    await sendComment('Thank you!');
+
+    await sendComment('Thank you!');
+
+    expect(await author.api.getPost(post.id)).toMatchObject({ commentCount: 2 });
+  });
+
+  it('removes a sent comment that is deleted on another device', async () => {
+    const { app, viewer, post } = await createFeedTestApp();
+    await renderApp(app, `/posts/${post.id}`);
+    await sendComment('Lovely rim');
+    await screen.findByRole('button', { name: '1 comment' });
+    const { items } = await viewer.api.listComments(post.id);
+
+    await viewer.api.deleteComment(items[0].id);
+
+    expect(await screen.findByText(/No comments yet/)).toBeOnTheScreen();
+  });
+
   it('keeps text that is typed while a comment is being sent', async () => {
     const { app, network, post } = await createFeedTestApp();
     await renderApp(app, `/posts/${post.id}`);
     const releaseResponse = network.holdNextResponse('createComment');
-    await typeText('Add a comment', 'Lovely rim.');
-    await pressButton('Send comment');
+    await sendComment('Lovely rim.');
     await typeText('Add a comment', 'Lovely rim. Which cone');
 
     await act(async () => releaseResponse());

@@ -26,13 +26,19 @@ export function createComment(
   author: Account,
   postId: string,
   body: string,
+  idempotencyKey?: string,
 ): Comment {
   const post = store.getVisiblePost(author, postId);
   const bodyLength = [...body.trim()].length;
   if (bodyLength === 0 || bodyLength > MAX_BODY_LENGTH) {
     throw new ApiError('validation_failed', `body has ${bodyLength} characters`);
   }
-  const comment = { ...store.createContentFields(author), post, body: body.trim() };
+  const originalComment = post.comments.find(
+    (comment) => comment.author === author && comment.idempotencyKey === idempotencyKey,
+  );
+  if (idempotencyKey && originalComment) return toComment(originalComment);
+
+  const comment = { ...store.createContentFields(author), post, body: body.trim(), idempotencyKey };
   post.comments.push(comment);
   store.publishEvent('post.changed', post);
   return toComment(comment);

@@ -63,7 +63,7 @@ export class FakeFeedServer {
       ...postFields,
     });
     if (createdAt) post.createdAt = createdAt;
-    return toPost(account, post);
+    return toPost(this.store, account, post);
   }
 
   /** Returns the latest sign-in code sent to `email`. */

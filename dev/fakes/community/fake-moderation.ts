@@ -72,14 +72,18 @@ function getReportedItem(store: FakeStore, caller: Account, reportId: string): R
   return item;
 }
 
-function toModerationItem(viewer: Account, item: ReportedItemRecord): ModerationItem {
+function toModerationItem(
+  store: FakeStore,
+  viewer: Account,
+  item: ReportedItemRecord,
+): ModerationItem {
   const reportsByReason = groupByKey([...item.reasonByReporterId.values()], (reason) => reason);
   const reasons = [...reportsByReason]
     .map(([reason, reports]) => ({ reason, count: reports.length }))
     .sort((first, second) => second.count - first.count || (first.reason < second.reason ? -1 : 1));
   return {
     id: item.id,
-    post: toPost(viewer, item.post),
+    post: toPost(store, viewer, item.post),
     comment: item.comment && toComment(item.comment),
     reasons,
     reportedAt: item.reportedAt,
@@ -92,7 +96,9 @@ export function listReportedItems(
   query: PageQuery = {},
 ): ModerationPage {
   const openItems = listExistingItems(store, caller).filter((item) => item.isOpen);
-  return paginateRecords(openItems, 'ascending', query, (item) => toModerationItem(caller, item));
+  return paginateRecords(openItems, 'ascending', query, (item) =>
+    toModerationItem(store, caller, item),
+  );
 }
 
 export function dismissReportedItem(store: FakeStore, caller: Account, reportId: string): void {
@@ -115,7 +121,9 @@ export function suspendReportedAuthor(store: FakeStore, caller: Account, reportI
   hideReportedItem(store, caller, reportId);
   revokeSessions(store, author.id);
   for (const post of store.postById.values()) {
+    const hasCommented = post.comments.some((comment) => comment.author === author);
     if (post.author === author) store.publishEvent('post.removed', post);
+    else if (hasCommented) store.publishEvent('post.changed', post);
   }
   author.isSuspended = true;
 }

@@ -9,14 +9,14 @@ import { paginateRecords, toProfile, type FakeStore } from './fake-store';
 const MAX_PHOTO_COUNT = 10;
 const MAX_CAPTION_LENGTH = 2000;
 
-export function toPost(viewer: Account, post: PostRecord): Post {
+export function toPost(store: FakeStore, viewer: Account, post: PostRecord): Post {
   const { author, likerIds, saveSequenceNumberByAccountId, comments, sequenceNumber, ...fields } =
     post;
   return {
     ...fields,
     author: toProfile(author),
     likeCount: likerIds.size,
-    commentCount: comments.filter((comment) => !comment.hidden).length,
+    commentCount: comments.filter((comment) => store.isVisible(viewer, comment)).length,
     liked: likerIds.has(viewer.id),
     saved: saveSequenceNumberByAccountId.has(viewer.id),
   };
@@ -38,11 +38,11 @@ export function listPosts(store: FakeStore, viewer: Account, query: PostQuery = 
         : post.sequenceNumber;
       return sequenceNumber === undefined ? [] : [{ post, sequenceNumber }];
     });
-  return paginateRecords(rows, 'descending', query, (row) => toPost(viewer, row.post));
+  return paginateRecords(rows, 'descending', query, (row) => toPost(store, viewer, row.post));
 }
 
 export function getPost(store: FakeStore, viewer: Account, postId: string): Post {
-  return toPost(viewer, store.getVisiblePost(viewer, postId));
+  return toPost(store, viewer, store.getVisiblePost(viewer, postId));
 }
 
 export function createPost(store: FakeStore, author: Account, newPost: NewPost): Post {

@@ -24,6 +24,7 @@ export interface PostRecord
 export interface CommentRecord extends ContentRecord {
   post: PostRecord;
   body: string;
+  idempotencyKey: string | undefined;
 }
 
 export interface ReportedItemRecord extends Sequenced {

@@ -70,7 +70,8 @@ export interface FeedApi {
   reportPost(postId: string, reason: string): Promise<void>;
 
   listComments(postId: string, query?: PageQuery): Promise<CommentPage>;
-  createComment(postId: string, body: string): Promise<Comment>;
+  /** A repeated `idempotencyKey` returns the comment that its first use created. */
+  createComment(postId: string, body: string, idempotencyKey?: string): Promise<Comment>;
   deleteComment(commentId: string): Promise<void>;
   reportComment(commentId: string, reason: string): Promise<void>;
 

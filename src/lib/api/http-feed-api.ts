@@ -126,8 +126,8 @@ export class HttpFeedApi implements FeedApi {
     return this.readData(this.client.GET('/posts/{postId}/comments', { params }));
   }
 
-  createComment(postId: string, body: string): Promise<Api.Comment> {
-    const request = { params: { path: { postId } }, body: { body } };
+  createComment(postId: string, body: string, idempotencyKey?: string): Promise<Api.Comment> {
+    const request = { params: { path: { postId } }, body: { body, idempotencyKey } };
     return this.readData(this.client.POST('/posts/{postId}/comments', request));
   }
 

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useSession } from '@/lib/accounts/session-context';
+import { logUnlessApiError } from '@/lib/api/api-error';
 import type { Comment } from '@/lib/api/api-types';
-import { logError } from '@/lib/errors/log-error';
+import { useServices } from '@/lib/services/services-context';
 
 import { buildPagedQuery, updatePagedItems } from './paged-queries';
 import { COMMENTS_KEY } from './query-keys';
@@ -21,6 +22,7 @@ export interface CommentThread extends PagedList<Comment> {
 export function useComments(postId: string): CommentThread {
   const session = useSession();
   const { api, queryClient } = session;
+  const { generateId } = useServices();
   const queryKey = [...COMMENTS_KEY, postId];
   const list = usePagedList(
     buildPagedQuery(queryKey, (cursor) =>
@@ -29,13 +31,19 @@ export function useComments(postId: string): CommentThread {
   );
   // A new comment belongs to the last page, which may not be loaded.
   const [sentComments, setSentComments] = useState<Comment[]>([]);
+  // A failed request may have reached the server, so sending the same text again reuses its key.
+  const idempotencyKeyByBodyRef = useRef(new Map<string, string>());
 
   function refreshThread(): void {
-    refreshPost(session, postId).catch((error) => logError('refreshPost', error));
+    refreshPost(session, postId).catch((error) => logUnlessApiError('refreshPost', error));
   }
 
   async function sendComment(body: string): Promise<void> {
-    const comment = await api.createComment(postId, body);
+    const idempotencyKeyByBody = idempotencyKeyByBodyRef.current;
+    const idempotencyKey = idempotencyKeyByBody.get(body) ?? generateId();
+    idempotencyKeyByBody.set(body, idempotencyKey);
+    const comment = await api.createComment(postId, body, idempotencyKey);
+    idempotencyKeyByBody.delete(body);
     setSentComments((comments) => [...comments, comment]);
     refreshThread();
   }
@@ -52,6 +60,8 @@ export function useComments(postId: string): CommentThread {
   const loadedComments = list.query.data ?? [];
   const loadedIds = new Set(loadedComments.map((comment) => comment.id));
   const appendedComments = sentComments.filter((comment) => !loadedIds.has(comment.id));
+  // Otherwise a loaded comment would be appended again after its deletion on another device.
+  if (appendedComments.length < sentComments.length) setSentComments(appendedComments);
 
   function loadNextPage(): void {
     // Another page would push the comment that was just sent off the screen.
