@@ -1,5 +1,5 @@
+import { logUnlessApiError } from '@/lib/api/api-error';
 import type { PostEvent, PostEventName } from '@/lib/api/api-types';
-import { logError } from '@/lib/errors/log-error';
 
 import { addNewPostIds, findCachedPost, removeCachedPost, setFeedError } from './post-cache';
 import { COMMENTS_KEY, FILTERED_POSTS_KEY, POST_DETAILS_KEY, SAVED_POSTS_KEY } from './query-keys';
@@ -27,7 +27,7 @@ function startLiveUpdates(session: FeedSession): () => void {
     if (timeoutByPostId.has(postId) || !findCachedPost(queryClient, postId)) return;
     const timeout = setTimeout(() => {
       timeoutByPostId.delete(postId);
-      refreshPost(session, postId).catch((error) => logError('refreshPost', error));
+      refreshPost(session, postId).catch((error) => logUnlessApiError('refreshPost', error));
     }, REFRESH_DELAY_MS);
     timeoutByPostId.set(postId, timeout);
   }

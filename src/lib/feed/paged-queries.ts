@@ -12,14 +12,13 @@ interface PagedQueryOptions<Item> {
   initialPageParam: Cursor;
   getNextPageParam: (lastPage: Page<Item, string>) => Cursor;
   select: (data: PagedData<Item>) => Item[];
-  staleTime: number;
 }
 
 export function listPagedItems<Item>(data: PagedData<Item> | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
 }
 
-/** Returns the options of an infinite query over a server list, which refetches on every mount. */
+/** Returns the options of an infinite query over a server list. */
 export function buildPagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: Cursor) => Promise<Page<Item, string>>,
@@ -30,7 +29,6 @@ export function buildPagedQuery<Item>(
     initialPageParam: null,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     select: listPagedItems,
-    staleTime: 0,
   };
 }
 

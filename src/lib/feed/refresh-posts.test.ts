@@ -1,8 +1,9 @@
 import { createCachedFeed } from '@tests/support/test-community-cache';
 
 import { findCachedPost, listCachedFeedPosts } from './post-cache';
+import { setPostFlag } from './post-flags';
 import { NEW_POST_IDS_KEY } from './query-keys';
-import { synchronizeFeed } from './refresh-posts';
+import { fetchPost, synchronizeFeed } from './refresh-posts';
 
 describe('synchronizeFeed', () => {
   it('updates a post on a later page', async () => {
@@ -53,5 +54,34 @@ describe('synchronizeFeed', () => {
     await synchronizeFeed(session);
 
     expect(queryClient.getQueryData(NEW_POST_IDS_KEY)).toEqual([]);
+  });
+});
+
+describe.each([
+  ['fetchPost', 'getPost', fetchPost],
+  ['synchronizeFeed', 'listPosts', synchronizeFeed],
+])('%s and the flags of a post', (_name, method, refreshCache) => {
+  it.each(['liked', 'saved'])(
+    'keeps "%s" if it is set before the response arrives',
+    async (flag) => {
+      const { network, session, queryClient, posts } = await createCachedFeed();
+      const releaseResponse = network.holdNextResponse(method);
+      const refresh = refreshCache(session, posts[0].id);
+      await setPostFlag(session, posts[0].id, flag, true);
+
+      releaseResponse();
+      await refresh;
+
+      expect(findCachedPost(queryClient, posts[0].id)).toMatchObject({ [flag]: true });
+    },
+  );
+
+  it('applies a save from another device', async () => {
+    const { session, queryClient, viewer, posts } = await createCachedFeed();
+    await viewer.api.savePost(posts[0].id);
+
+    await refreshCache(session, posts[0].id);
+
+    expect(findCachedPost(queryClient, posts[0].id)).toMatchObject({ saved: true });
   });
 });

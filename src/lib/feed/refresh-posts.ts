@@ -5,6 +5,7 @@ import type { Post, PostPage } from '@/lib/api/api-types';
 import { listPagedItems, type PagedData } from './paged-queries';
 import {
   addNewPostIds,
+  findCachedPost,
   listCachedFeedPosts,
   patchCachedPost,
   removeCachedPost,
@@ -15,9 +16,14 @@ import { COMMENTS_KEY, FEED_KEY, NEW_POST_IDS_KEY } from './query-keys';
 
 export type FeedSession = Pick<Session, 'api' | 'queryClient'>;
 
-/** Omits `saved`: no event follows a save, so an older response could undo one for good. */
-function pickLiveFields({ saved, ...liveFields }: Post): Partial<Post> {
-  return liveFields;
+/** A response is outdated if a like or a save was confirmed while it was in flight. */
+function haveFlagsChanged(earlierPost: Post | undefined, currentPost: Post | undefined): boolean {
+  if (!earlierPost || !currentPost) return false;
+  return earlierPost.liked !== currentPost.liked || earlierPost.saved !== currentPost.saved;
+}
+
+function indexPostsById(posts: Post[]): Map<string, Post> {
+  return new Map(posts.map((post) => [post.id, post]));
 }
 
 /** Fetches a post and updates its cached copies. Returns null if it is deleted or not visible. */
@@ -25,9 +31,13 @@ export async function fetchPost(
   { api, queryClient }: FeedSession,
   postId: string,
 ): Promise<Post | null> {
+  const earlierPost = findCachedPost(queryClient, postId);
   try {
     const post = await api.getPost(postId);
-    patchCachedPost(queryClient, postId, pickLiveFields(post));
+    if (haveFlagsChanged(earlierPost, findCachedPost(queryClient, postId))) {
+      return await fetchPost({ api, queryClient }, postId);
+    }
+    patchCachedPost(queryClient, postId, post);
     return post;
   } catch (error) {
     if (!hasErrorCode(error, 'not_found')) throw error;
@@ -69,20 +79,20 @@ export async function synchronizeFeed(session: FeedSession): Promise<void> {
   if (!feed) return queryClient.refetchQueries({ queryKey: FEED_KEY });
 
   const loadedPosts = listPagedItems(feed);
-  const unconfirmedIds = new Set(loadedPosts.map((post) => post.id));
+  const unconfirmedPostById = indexPostsById(loadedPosts);
   for (const cursor of feed.pageParams) {
     const { items } = await api.listPosts({ cursor });
     if (cursor === null) addNewPostIds(queryClient, findNewPostIds(items, loadedPosts));
-    const fieldsById = new Map(items.map((post) => [post.id, pickLiveFields(post)]));
-    updateCachedPosts(queryClient, (post) =>
-      fieldsById.has(post.id) ? { ...post, ...fieldsById.get(post.id) } : post,
+    const cachedPostById = indexPostsById(listCachedFeedPosts(queryClient));
+    const fetchedPostById = indexPostsById(
+      items.filter(
+        ({ id }) => !haveFlagsChanged(unconfirmedPostById.get(id), cachedPostById.get(id)),
+      ),
     );
-    for (const post of items) unconfirmedIds.delete(post.id);
+    updateCachedPosts(queryClient, (post) => fetchedPostById.get(post.id) ?? post);
+    for (const postId of fetchedPostById.keys()) unconfirmedPostById.delete(postId);
   }
 
-  // Each of these was removed, or was displaced from the first page by newer posts.
-  const unconfirmedPosts = listCachedFeedPosts(queryClient).filter(({ id }) =>
-    unconfirmedIds.has(id),
-  );
-  await Promise.all(unconfirmedPosts.map((post) => fetchPost(session, post.id)));
+  // Each of these was removed, was displaced from the first page, or had an outdated response.
+  await Promise.all([...unconfirmedPostById.keys()].map((postId) => fetchPost(session, postId)));
 }

@@ -41,7 +41,6 @@ export function usePost(postId: string): UseQueryResult<Post | null> {
       queryKey: [...POST_DETAILS_KEY, postId],
       queryFn: () => fetchPost(session, postId),
       initialData: () => findCachedPost(session.queryClient, postId),
-      staleTime: 0,
       gcTime: 0,
     },
     session.queryClient,
