@@ -8,6 +8,7 @@ import {
   locatePostCards,
   MARA_EMAIL,
   publishPost,
+  shareSamplePiece,
   signInToFeed,
   submitSignIn,
   THEO_EMAIL,
@@ -25,18 +26,34 @@ test('acceptance 8: a post shared offline is queued, then appears once', async (
   await signInToFeed(page, apiServer, MARA_EMAIL);
   await page.context().setOffline(true);
 
-  await clickControl(page, 'tab', 'Notebook');
-  await page.getByText('Tall bottle').click();
-  await clickButton(page, 'More actions');
-  await clickButton(page, 'Share to Feed');
-  await page.getByRole('textbox', { name: 'Caption' }).fill('Thrown in a basement studio');
-  await clickButton(page, 'Post');
+  await shareSamplePiece(page, 'Thrown in a basement studio');
   await expect(page.getByText('Queued. It will post when you’re back online.')).toBeVisible();
   await page.context().setOffline(false);
 
   await expect(locatePostCards(page, 'Thrown in a basement studio')).toBeInViewport({ ratio: 0.9 });
   await expect(page.getByRole('button', { name: 'Discard' })).toBeHidden();
   expect((await otherMember.listPosts({ search: 'basement' })).items).toHaveLength(1);
+});
+
+test('a post whose response is lost appears once after a restart', async ({
+  apiServer,
+  launchDevice,
+}) => {
+  const otherMember = await createApiMember(apiServer);
+  const countPosts = async () => (await otherMember.listPosts({ search: 'tunnel' })).items.length;
+  const page = await launchDevice();
+  await loadSampleNotebook(page);
+  await signInToFeed(page, apiServer, THEO_EMAIL);
+  // The request reaches the server, and its response never reaches the page.
+  await page.route(`${apiServer.url}/posts`, (route) => route.fetch(), { times: 1 });
+  await shareSamplePiece(page, 'Sent from a tunnel');
+  await expect.poll(countPosts).toBe(1);
+
+  await page.reload();
+
+  await expect(locatePostCards(page, 'Sent from a tunnel')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Discard' })).toBeHidden();
+  expect(await countPosts()).toBe(1);
 });
 
 test('acceptance 9: a like that the server fails is rolled back', async ({

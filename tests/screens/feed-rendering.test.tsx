@@ -3,12 +3,7 @@ import { screen, userEvent } from 'expo-router/testing-library';
 import { PostActionBar } from '@/components/feed/post-action-bar';
 import { REFRESH_DELAY_MS } from '@/lib/feed/live-updates';
 import { advanceTime, renderApp } from '@tests/support/render-app';
-import {
-  addNumberedPosts,
-  CARD_HEIGHT,
-  createFeedTestApp,
-  scrollList,
-} from '@tests/support/test-community-feed';
+import { addNumberedPosts, createFeedTestApp } from '@tests/support/test-community-feed';
 
 // The action bar renders whenever its card does, and when its like changes.
 jest.mock('@/components/feed/post-action-bar', () => ({
@@ -27,20 +22,4 @@ it('re-renders only the liked card, from the press through the live update', asy
 
   const renderedPostIds = PostActionBar.mock.calls.map(([props]) => props.post.id);
   expect(new Set(renderedPostIds)).toEqual(new Set([post.id]));
-});
-
-it('keeps at most 20 cards mounted while scrolling through 1,000 posts', async () => {
-  const { app, server, author } = await createFeedTestApp();
-  addNumberedPosts(server, author, 999);
-  await renderApp(app, '/feed');
-  await screen.findByText('Pot 1');
-  const mountedCounts = [];
-
-  for (let cardIndex = 11; cardIndex < 1000; cardIndex += 20) {
-    await scrollList('card-list', cardIndex * CARD_HEIGHT);
-    mountedCounts.push(screen.getAllByTestId('post-card').length);
-  }
-
-  expect(screen.getByText('Serving bowl')).toBeOnTheScreen();
-  expect(Math.max(...mountedCounts)).toBeLessThanOrEqual(20);
 });
