@@ -109,6 +109,15 @@ describe('Share to Feed', () => {
     expect(await listServerPosts(member)).toHaveLength(1);
   });
 
+  it('opens the camera for a piece that has no photo', async () => {
+    await openShareScreen(0);
+
+    await pressButton('Take a photo');
+
+    expect(screen).toHavePathname('/camera');
+    expect(screen.getSearchParams()).toMatchObject({ ownerId: piece.id, allowsVideos: 'false' });
+  });
+
   it('offers to add a photo to a piece that has none', async () => {
     await openShareScreen(0);
 

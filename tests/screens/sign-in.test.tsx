@@ -1,5 +1,5 @@
 import { getStringAsync } from 'expo-clipboard';
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { pressButton, pressControl, typeText } from '@tests/support/interactions';
 import { advanceTime, createTestApp, renderApp, restartApp } from '@tests/support/render-app';
@@ -177,6 +177,18 @@ describe('after a 401 with an unsent post', () => {
     await typeText('Code', app.feedServer.readCode('mara@example.com'));
 
     expect(await screen.findByTestId('post-card')).toHaveTextContent(/Test mug/);
+  });
+
+  it('offers Switch if the user left the sign-in screen during verification', async () => {
+    const releaseResponse = app.feedServer.network.holdNextResponse('verifyCode');
+    await pressButton('Sign in');
+    await completeSignIn('mara@example.com');
+    await pressButton('Back');
+    await act(async () => releaseResponse());
+
+    await pressButton('Switch account');
+
+    expect(await screen.findByRole('button', { name: 'Switch to Mara' })).toBeOnTheScreen();
   });
 
   it('asks before another account discards the post', async () => {

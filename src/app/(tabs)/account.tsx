@@ -22,19 +22,19 @@ export default function AccountRoute(): ReactNode {
             icon="shield-checkmark-outline"
             title="Backup"
             subtitle="Export or import your notebook"
-            onPress={() => router.push('/backup')}
+            onPress={() => router.navigate('/backup')}
           />
           <ListRow
             icon="options-outline"
             title="Settings"
             subtitle="Units for size, weight and heat"
-            onPress={() => router.push('/settings')}
+            onPress={() => router.navigate('/settings')}
           />
           <ListRow
             icon="information-circle-outline"
             title="About"
             subtitle="Privacy, guidelines and contact"
-            onPress={() => router.push('/about')}
+            onPress={() => router.navigate('/about')}
           />
         </ListGroup>
         <SessionGate fallback={null}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { BlockedAccountList } from '@/components/accounts/blocked-account-list';
 import { SessionGate } from '@/components/accounts/session-gate';
+import { BlockedAccountList } from '@/components/feed/blocked-account-list';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
 import { useAccountState } from '@/lib/accounts/account-context';
-import { getAccountStatus } from '@/lib/accounts/account-status';
+import { getAccountStatus, getActiveAccount } from '@/lib/accounts/account-status';
 
 import { Avatar } from './avatar';
 import { SignedOutCard } from './signed-out-card';
@@ -17,8 +17,7 @@ import { SignedOutCard } from './signed-out-card';
 export function AccountSummary(): ReactNode {
   const state = useAccountState();
   const status = getAccountStatus(state);
-  // During a switch, `currentAccount` keeps the card in place.
-  const account = status === 'signed_out' ? null : state.currentAccount;
+  const account = getActiveAccount(state);
   if (!account) return status === 'loading' ? null : <SignedOutCard />;
 
   return (
@@ -37,17 +36,17 @@ export function AccountSummary(): ReactNode {
       {status === 'suspended' && (
         <Banner
           tone="warning"
-          message="A moderator suspended this account. You can sign out or delete it. Your notebook isn’t affected."
+          message="A moderator suspended this account. Your notebook isn’t affected. If it’s a mistake, write to us from About."
         />
       )}
       {status === 'new_member' && (
-        <Button label="Finish your profile" onPress={() => router.push('/account/welcome')} />
+        <Button label="Finish your profile" onPress={() => router.navigate('/account/welcome')} />
       )}
       {status === 'member' && (
         <Button
           variant="tonal"
           label="Edit profile"
-          onPress={() => router.push('/account/profile')}
+          onPress={() => router.navigate('/account/profile')}
         />
       )}
     </Card>

@@ -13,14 +13,14 @@ export function CommunityLinks(): ReactNode {
       <ListRow
         icon="ban-outline"
         title="Blocked accounts"
-        onPress={() => router.push('/account/blocked')}
+        onPress={() => router.navigate('/account/blocked')}
       />
       {account.isModerator && (
         <ListRow
           icon="flag-outline"
           title="Moderation"
           subtitle="Review reported posts and comments"
-          onPress={() => router.push('/moderation')}
+          onPress={() => router.navigate('/moderation')}
         />
       )}
     </ListGroup>

@@ -6,20 +6,23 @@ import { Icon } from '@/components/ui/icon';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { Text } from '@/components/ui/text';
 import { useAccountState } from '@/lib/accounts/account-context';
+import { getActiveAccount } from '@/lib/accounts/account-status';
 
 import { Avatar, DEFAULT_AVATAR_SIZE } from './avatar';
 import { useSwitchAccount } from './use-account-switching';
 
 /** The accounts that are signed in on this device. */
 export function DeviceAccounts(): ReactNode {
-  const { accounts, currentAccount } = useAccountState();
+  const state = useAccountState();
+  const { accounts } = state;
+  const activeAccount = getActiveAccount(state);
   const switchAccount = useSwitchAccount();
   if (accounts.length === 0) return null;
 
   return (
     <ListGroup title="Accounts">
       {accounts.map((account) => {
-        const isActive = account.id === currentAccount?.id;
+        const isActive = account.id === activeAccount?.id;
         return (
           <ListRow
             key={account.id}
@@ -46,7 +49,7 @@ export function DeviceAccounts(): ReactNode {
           </View>
         }
         title="Add another account"
-        onPress={() => router.push('/sign-in')}
+        onPress={() => router.navigate('/sign-in')}
       />
     </ListGroup>
   );

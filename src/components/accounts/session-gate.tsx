@@ -48,7 +48,7 @@ function StatusExplanation({ status }: { status: Exclude<AccountStatus, 'member'
           title="One more step"
           message="Choose the name that other potters will see, and read the community guidelines."
         >
-          <Button label="Finish your profile" onPress={() => router.push('/account/welcome')} />
+          <Button label="Finish your profile" onPress={() => router.navigate('/account/welcome')} />
         </EmptyState>
       );
     case 'suspended':
@@ -62,6 +62,11 @@ function StatusExplanation({ status }: { status: Exclude<AccountStatus, 'member'
             variant="tonal"
             label="Go to Account"
             onPress={() => router.navigate('/account')}
+          />
+          <Button
+            variant="text"
+            label="Guidelines and contact"
+            onPress={() => router.navigate('/about')}
           />
         </EmptyState>
       );

@@ -29,7 +29,7 @@ export function SignInPrompt(): ReactNode {
           : 'See what other potters make, learn how they did it, and share your own.'
       }
     >
-      <Button label="Sign in" onPress={() => router.push('/sign-in')} />
+      <Button label="Sign in" onPress={() => router.navigate('/sign-in')} />
       {accounts.length > 0 && (
         <Button variant="text" label="Switch account" onPress={() => router.navigate('/account')} />
       )}

@@ -22,7 +22,7 @@ export function SignedOutCard(): ReactNode {
         {expiryMessage ??
           'An account lets you browse the Feed and share your work. Your notebook doesn’t need one.'}
       </FormIntroduction>
-      <Button label="Sign in" onPress={() => router.push('/sign-in')} />
+      <Button label="Sign in" onPress={() => router.navigate('/sign-in')} />
       {expiredAccount && (
         <Button
           variant="text"

@@ -18,7 +18,7 @@ async function confirmAccountChange(
   if (unsentCount === 0 || !currentAccount) return changeAccount();
   confirmDestructiveAction({
     title: `Discard ${formatCount(unsentCount, 'unsent post')}?`,
-    message: `What ${currentAccount.displayName} has waiting to post won’t be sent. The pieces and photos stay in your notebook.`,
+    message: `Posts queued by ${currentAccount.displayName} won’t be sent. The pieces and photos stay in your notebook.`,
     confirmLabel,
     onConfirm: () => void changeAccount().catch(showWriteError),
   });
@@ -31,7 +31,7 @@ export function useSwitchAccount(): (account: Account) => void {
     await accountManager.activateAccount(account.id);
     if (account.hasAcceptedGuidelines)
       showToast({ message: `Signed in as ${account.displayName}` });
-    else router.push('/account/welcome');
+    else router.navigate('/account/welcome');
     await accountManager.refreshAccount();
   }
 

@@ -46,7 +46,7 @@ export function WelcomeForm({ session }: { session: Session }): ReactNode {
     >
       <ScreenScrollView>
         <FormIntroduction title="Welcome to the community">
-          Your notebook stays private. Other potters see only what you choose to share.
+          Choose a name and agree to the guidelines below. Your notebook stays private.
         </FormIntroduction>
         <DisplayNameField control={control} />
         <CommunityGuidelines />

@@ -67,11 +67,15 @@ export function FeedScreen(): ReactNode {
 function HeaderActions(): ReactNode {
   return (
     <View style={styles.actions}>
-      <IconButton icon="search" label="Search posts" onPress={() => router.push('/posts/search')} />
+      <IconButton
+        icon="search"
+        label="Search posts"
+        onPress={() => router.navigate('/posts/search')}
+      />
       <IconButton
         icon="bookmark-outline"
         label="Saved posts"
-        onPress={() => router.push('/posts/saved')}
+        onPress={() => router.navigate('/posts/saved')}
       />
     </View>
   );

@@ -35,7 +35,7 @@ function SavedPostRow(): ReactNode {
     <View style={styles.section}>
       <SectionHeader
         title="Saved from the Feed"
-        action={{ label: 'See all', onPress: () => router.push('/posts/saved') }}
+        action={{ label: 'See all', onPress: () => router.navigate('/posts/saved') }}
       />
       <ScrollView
         horizontal

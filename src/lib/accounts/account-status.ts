@@ -11,6 +11,11 @@ export function getAccountStatus({ isLoading, session }: AccountState): AccountS
   return session.account.hasAcceptedGuidelines ? 'member' : 'new_member';
 }
 
+/** Returns the account to display as active. Unlike `session`, it stays set during a switch. */
+export function getActiveAccount(state: AccountState): Account | null {
+  return getAccountStatus(state) === 'signed_out' ? null : state.currentAccount;
+}
+
 /** Returns the account that was active until the server rejected its token, or null. */
 export function getExpiredAccount({ accounts, currentAccount }: AccountList): Account | null {
   return accounts.some(({ id }) => id === currentAccount?.id) ? null : currentAccount;

@@ -1,8 +1,8 @@
-import type { Comment } from '@/lib/api/api-types';
+import type { Comment, Profile } from '@/lib/api/api-types';
 
 import { updatePagedItems } from './paged-queries';
 import { removeCachedPost, updateCachedPosts } from './post-cache';
-import { COMMENTS_KEY } from './query-keys';
+import { BLOCKED_ACCOUNTS_KEY, COMMENTS_KEY, POST_DETAILS_KEY } from './query-keys';
 import type { FeedSession } from './refresh-posts';
 
 export async function deletePost({ api, queryClient }: FeedSession, postId: string): Promise<void> {
@@ -20,6 +20,9 @@ export async function blockAuthor(
   updatePagedItems<Comment>(queryClient, COMMENTS_KEY, (comment) =>
     comment.author.id === authorId ? null : comment,
   );
+  void queryClient.invalidateQueries({ queryKey: BLOCKED_ACCOUNTS_KEY });
+  // `commentCount` excludes the comments of blocked accounts.
+  void queryClient.invalidateQueries({ queryKey: POST_DETAILS_KEY });
 }
 
 export async function unblockAuthor(
@@ -27,5 +30,8 @@ export async function unblockAuthor(
   authorId: string,
 ): Promise<void> {
   await api.unblockAccount(authorId);
-  await queryClient.invalidateQueries();
+  updatePagedItems<Profile>(queryClient, BLOCKED_ACCOUNTS_KEY, (profile) =>
+    profile.id === authorId ? null : profile,
+  );
+  void queryClient.invalidateQueries();
 }

@@ -10,7 +10,7 @@ export function useAddPostToIdeas(): (post: Post) => void {
   const mutation = useNotebookMutation(addPostToIdeas, ({ inspirationId, isNew }) =>
     showToast({
       message: isNew ? 'Added to your ideas' : 'Already in your ideas',
-      action: { label: 'View', onPress: () => router.push(`/inspirations/${inspirationId}`) },
+      action: { label: 'View', onPress: () => router.navigate(`/inspirations/${inspirationId}`) },
     }),
   );
   return (post) => {
