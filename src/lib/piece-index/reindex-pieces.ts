@@ -12,12 +12,13 @@ import {
   pieces,
   recipes,
   reflections,
-  STAGE_TABLES,
 } from '@/lib/database/schema';
 import { getMaterialName, getPieceTitle, getRecipeName } from '@/lib/domain/display-names';
-import { STAGES, type Stage } from '@/lib/domain/stages';
+import { STAGES } from '@/lib/domain/stages';
+import { measureShrinkage } from '@/lib/shrinkage/shrinkage';
 import { normalizeText } from '@/lib/text/normalize-text';
 
+import { getClayName, readPieceRecords } from './piece-records';
 import { buildSortKeys } from './sort-keys';
 
 interface LayerSource {
@@ -25,13 +26,6 @@ interface LayerSource {
   pieceId: string;
   materialName: string | null;
   searchFields: (string | null | undefined)[];
-}
-
-interface StageSource {
-  pieceId: string;
-  stage: Stage;
-  date: string | null;
-  notes: string | null;
 }
 
 /**
@@ -72,34 +66,27 @@ async function buildPieceRows(
   layers: LayerSource[],
 ): Promise<(typeof pieceIndex.$inferInsert)[]> {
   const layersByPiece = groupByKey(layers, (layer) => layer.pieceId);
-  const stagesByPiece = groupByKey(
-    await readStageSources(executor, pieceIds),
-    (row) => row.pieceId,
-  );
   const reflectionsByPiece = groupByKey(
     await executor.select().from(reflections).where(isOneOf(reflections.pieceId, pieceIds)),
     (reflection) => reflection.pieceId,
   );
-  const rows = await executor
-    .select({ piece: pieces, clay: materials })
-    .from(pieces)
-    .leftJoin(materials, eq(materials.id, pieces.clayBodyId))
-    .where(isOneOf(pieces.id, pieceIds));
+  const rows = await readPieceRecords(executor, pieceIds);
 
-  return rows.map(({ piece, clay }) => {
-    const stages = stagesByPiece.get(piece.id) ?? [];
-    const clayName = clay ? getMaterialName(clay) : piece.clayBodyText;
+  return rows.map((records) => {
+    const { piece, clay, formed, finished } = records;
+    const clayName = getClayName(records);
     const searchFields = [
       `#${piece.pieceNumber}`,
       getPieceTitle(piece),
       piece.form,
       clayName,
       clay?.brand,
-      ...stages.map((record) => record.notes),
+      ...STAGES.map((stage) => records[stage]?.notes),
       ...(layersByPiece.get(piece.id) ?? []).flatMap((layer) => layer.searchFields),
       ...(reflectionsByPiece.get(piece.id) ?? []).flatMap((entry) => [entry.worked, entry.improve]),
     ];
-    const stageDate = stages.find((record) => record.stage === piece.stage)?.date ?? null;
+    const stageDate = records[piece.stage]?.date ?? null;
+    const shrinkage = formed && finished && measureShrinkage(formed, finished);
     return {
       pieceId: piece.id,
       pieceNumber: piece.pieceNumber,
@@ -108,8 +95,10 @@ async function buildPieceRows(
       folderId: piece.folderId,
       formName: piece.form,
       formKey: piece.form && normalizeText(piece.form),
+      clayBodyId: piece.clayBodyId,
       clayName,
       clayKey: clayName && normalizeText(clayName),
+      shrinkage: piece.status === 'completed' ? shrinkage : null,
       stageDate,
       ...buildSortKeys(piece, stageDate),
       searchText: normalizeText(searchFields.join(' ')),
@@ -137,17 +126,4 @@ async function readLayerSources(executor: Executor, pieceIds: string[]): Promise
     const searchFields = [materialName, material?.brand, layer.location, layer.notes];
     return { layerId: layer.id, pieceId: layer.pieceId, materialName, searchFields };
   });
-}
-
-async function readStageSources(executor: Executor, pieceIds: string[]): Promise<StageSource[]> {
-  const sources: StageSource[] = [];
-  for (const stage of STAGES) {
-    const table = STAGE_TABLES[stage];
-    const rows = await executor
-      .select({ pieceId: table.pieceId, date: table.date, notes: table.notes })
-      .from(table)
-      .where(isOneOf(table.pieceId, pieceIds));
-    sources.push(...rows.map((row) => ({ ...row, stage })));
-  }
-  return sources;
 }

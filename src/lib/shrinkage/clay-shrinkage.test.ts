@@ -1,3 +1,4 @@
+import { saveStageFields } from '@/lib/pieces/stage-records/stage-record-repository';
 import { createTestDatabase } from '@tests/support/test-database';
 import { createTestMaterial } from '@tests/support/test-library';
 import { createMeasuredPiece } from '@tests/support/test-piece-detail';
@@ -18,6 +19,15 @@ describe('getClayShrinkage', () => {
       fraction: expect.closeTo(expectedFraction, 6),
       pieceCount: finishedHeightsMm.length,
     });
+  });
+
+  it('follows a correction of the formed size', async () => {
+    const database = await createTestDatabase();
+    const piece = await createMeasuredPiece(database, 88);
+
+    await saveStageFields(database, piece.id, 'formed', { heightMm: 110 });
+
+    expect((await getClayShrinkage(database, TYPED_CLAY)).fraction).toBeCloseTo(0.2);
   });
 
   it('counts a picked clay and its typed name as one clay', async () => {

@@ -1,11 +1,11 @@
-import { and, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
 
 import type { Database, Executor } from '@/lib/database/database';
-import { finishedData, formedData, pieceIndex, pieces } from '@/lib/database/schema';
+import { pieceIndex } from '@/lib/database/schema';
 import { readNameKeys } from '@/lib/library/usage';
 import { normalizeText } from '@/lib/text/normalize-text';
 
-import { getMedian, measureShrinkage } from './shrinkage';
+import { getMean } from './shrinkage';
 
 export interface ClayReference {
   /** Null for a typed name. */
@@ -24,28 +24,24 @@ export interface ClayShrinkage {
  * Returns the shrinkage of the completed pieces made of `clay`, picked or typed, or null if none of
  * them was measured at both Formed and Finished.
  */
-export async function getClayShrinkage(
+export function getClayShrinkage(
   database: Database,
   clay: ClayReference,
 ): Promise<ClayShrinkage | null> {
-  const rows = await database.runQuery(async (executor) => {
-    const isMadeOfClay = await buildClayCondition(executor, clay);
-    return executor
-      .select({
-        formed: { heightMm: formedData.heightMm, widthMm: formedData.widthMm },
-        finished: { heightMm: finishedData.heightMm, widthMm: finishedData.widthMm },
-      })
+  return database.runQuery(async (executor) => {
+    const isMatch = and(await buildClayCondition(executor, clay), isNotNull(pieceIndex.shrinkage));
+    const pieceCount = await executor.$count(pieceIndex, isMatch);
+    if (pieceCount === 0) return null;
+
+    const middleRows = await executor
+      .select({ shrinkage: pieceIndex.shrinkage })
       .from(pieceIndex)
-      .innerJoin(finishedData, eq(finishedData.pieceId, pieceIndex.pieceId))
-      .innerJoin(formedData, eq(formedData.pieceId, pieceIndex.pieceId))
-      .innerJoin(pieces, eq(pieces.id, pieceIndex.pieceId))
-      .where(and(isMadeOfClay, eq(pieceIndex.status, 'completed')));
+      .where(isMatch)
+      .orderBy(pieceIndex.shrinkage)
+      .limit(pieceCount % 2 === 0 ? 2 : 1)
+      .offset(Math.floor((pieceCount - 1) / 2));
+    return { fraction: getMean(middleRows.flatMap((row) => row.shrinkage ?? [])), pieceCount };
   });
-  const fractions = rows.flatMap(
-    ({ formed, finished }) => measureShrinkage(formed, finished) ?? [],
-  );
-  if (fractions.length === 0) return null;
-  return { fraction: getMedian(fractions), pieceCount: fractions.length };
 }
 
 async function buildClayCondition(
@@ -58,6 +54,6 @@ async function buildClayCondition(
   return and(
     inArray(pieceIndex.clayKey, [clayKey, ...nameKeys.clay]),
     // Two brands can sell different clays under one name.
-    or(eq(pieces.clayBodyId, clayBodyId), isNull(pieces.clayBodyId)),
+    or(eq(pieceIndex.clayBodyId, clayBodyId), isNull(pieceIndex.clayBodyId)),
   );
 }

@@ -29,18 +29,11 @@ export function measureShrinkage(formed: Size, finished: Size): number | null {
   return losses.length === 0 ? null : getMean(losses);
 }
 
-/** Returns the median of `values`, which must not be empty. */
-export function getMedian(values: readonly number[]): number {
-  const sortedValues = [...values].sort((first, second) => first - second);
-  const middleIndex = (values.length - 1) / 2;
-  return getMean(sortedValues.slice(Math.floor(middleIndex), Math.ceil(middleIndex) + 1));
-}
-
 /** Returns "12%" or "12.5%". */
 export function formatShrinkage(fraction: number): string {
   return `${Number((fraction * 100).toFixed(1))}%`;
 }
 
-function getMean(values: readonly number[]): number {
+export function getMean(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }

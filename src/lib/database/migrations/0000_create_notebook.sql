@@ -90,15 +90,18 @@ CREATE TABLE `piece_index` (
 	`folderId` text,
 	`formName` text,
 	`formKey` text,
+	`clayBodyId` text,
 	`clayName` text,
 	`clayKey` text,
+	`shrinkage` real,
 	`stageDate` text,
 	`creationSortKey` text NOT NULL,
 	`titleSortKey` text NOT NULL,
 	`waitingSortKey` text NOT NULL,
 	`searchText` text NOT NULL,
 	FOREIGN KEY (`pieceId`) REFERENCES `pieces`(`id`) ON UPDATE no action ON DELETE cascade,
-	FOREIGN KEY (`folderId`) REFERENCES `folders`(`id`) ON UPDATE no action ON DELETE set null
+	FOREIGN KEY (`folderId`) REFERENCES `folders`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`clayBodyId`) REFERENCES `materials`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
 CREATE INDEX `piece_index_by_creation` ON `piece_index` (`creationSortKey`,`pieceId`);--> statement-breakpoint
@@ -107,8 +110,9 @@ CREATE INDEX `piece_index_by_waiting` ON `piece_index` (`waitingSortKey`,`pieceI
 CREATE INDEX `piece_index_by_number` ON `piece_index` (`pieceNumber`);--> statement-breakpoint
 CREATE INDEX `piece_index_by_stage` ON `piece_index` (`stage`,`status`);--> statement-breakpoint
 CREATE INDEX `piece_index_by_folder` ON `piece_index` (`folderId`);--> statement-breakpoint
-CREATE INDEX `piece_index_by_form` ON `piece_index` (`formKey`,`formName`);--> statement-breakpoint
+CREATE INDEX `piece_index_by_form` ON `piece_index` (`formKey`,`formName`,`creationSortKey`);--> statement-breakpoint
 CREATE INDEX `piece_index_by_clay` ON `piece_index` (`clayKey`,`clayName`,`pieceId`);--> statement-breakpoint
+CREATE INDEX `piece_index_by_shrinkage` ON `piece_index` (`clayKey`,`shrinkage`,`clayBodyId`);--> statement-breakpoint
 CREATE TABLE `decoration_layers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`pieceId` text NOT NULL,

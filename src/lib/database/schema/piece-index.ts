@@ -1,9 +1,10 @@
 // Derived tables. `reindexPieces` writes them, and backups omit them.
 // `formKey`, `clayKey`, `materialKey` and `searchText` hold results of `normalizeText`.
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { PIECE_STATUSES, STAGES } from '@/lib/domain/stages';
 
+import { materials } from './library';
 import { decorationLayers, folders, pieces } from './pieces';
 
 /** Holds every value that the Notebook filters or sorts by, so that those queries need no join. */
@@ -19,8 +20,11 @@ export const pieceIndex = sqliteTable(
     folderId: text().references(() => folders.id, { onDelete: 'set null' }),
     formName: text(),
     formKey: text(),
+    clayBodyId: text().references(() => materials.id, { onDelete: 'set null' }),
     clayName: text(),
     clayKey: text(),
+    // The result of `measureShrinkage`, for a completed piece only.
+    shrinkage: real(),
     // The date of the current stage.
     stageDate: text(),
     creationSortKey: text().notNull(),
@@ -35,8 +39,9 @@ export const pieceIndex = sqliteTable(
     index('piece_index_by_number').on(table.pieceNumber),
     index('piece_index_by_stage').on(table.stage, table.status),
     index('piece_index_by_folder').on(table.folderId),
-    index('piece_index_by_form').on(table.formKey, table.formName),
+    index('piece_index_by_form').on(table.formKey, table.formName, table.creationSortKey),
     index('piece_index_by_clay').on(table.clayKey, table.clayName, table.pieceId),
+    index('piece_index_by_shrinkage').on(table.clayKey, table.shrinkage, table.clayBodyId),
   ],
 );
 

@@ -1,20 +1,13 @@
 import { eq } from 'drizzle-orm';
 
 import type { Database, Executor } from '@/lib/database/database';
-import {
-  media,
-  pieceIndex,
-  pieces,
-  type Media,
-  type Piece,
-  type Reflection,
-} from '@/lib/database/schema';
+import { media, pieces, type Media, type Piece, type Reflection } from '@/lib/database/schema';
+import { getClayName, readPieceRecords } from '@/lib/piece-index/piece-records';
 import type { NamedLayer } from '@/lib/pieces/layers/layer-fields';
 import { readLayers } from '@/lib/pieces/layers/layer-repository';
 import { effectiveCoverId } from '@/lib/pieces/piece-cover';
 import { readReflections } from '@/lib/pieces/reflections/reflection-repository';
-import type { FieldsByStage } from '@/lib/pieces/stage-records/stage-fields';
-import { readStageFields } from '@/lib/pieces/stage-records/stage-record-repository';
+import { pickStageFields, type FieldsByStage } from '@/lib/pieces/stage-records/stage-fields';
 
 interface BatchMembership {
   /** The piece's position by number, starting at 1. */
@@ -37,21 +30,33 @@ export interface PieceDetail {
 /** Returns a piece with everything recorded at its stages, or null if it does not exist. */
 export function getPieceDetail(database: Database, pieceId: string): Promise<PieceDetail | null> {
   return database.runQuery(async (executor) => {
-    const [row] = await executor
-      .select({ piece: pieces, clayName: pieceIndex.clayName, cover: media })
-      .from(pieces)
-      .leftJoin(pieceIndex, eq(pieceIndex.pieceId, pieces.id))
-      .leftJoin(media, eq(media.id, effectiveCoverId))
-      .where(eq(pieces.id, pieceId));
-    if (!row) return null;
+    const [records] = await readPieceRecords(executor, [pieceId]);
+    if (!records) return null;
     return {
-      ...row,
-      batch: await readBatchMembership(executor, row.piece),
-      stages: await readStages(executor, pieceId),
+      piece: records.piece,
+      clayName: getClayName(records),
+      cover: await readCover(executor, pieceId),
+      batch: await readBatchMembership(executor, records.piece),
+      stages: {
+        formed: pickStageFields('formed', records.formed),
+        trimmed: pickStageFields('trimmed', records.trimmed),
+        bisque: pickStageFields('bisque', records.bisque),
+        glazed: pickStageFields('glazed', records.glazed),
+        finished: pickStageFields('finished', records.finished),
+      },
       layers: await readLayers(executor, pieceId),
       reflections: await readReflections(executor, pieceId),
     };
   });
+}
+
+async function readCover(executor: Executor, pieceId: string): Promise<Media | null> {
+  const [row] = await executor
+    .select({ cover: media })
+    .from(pieces)
+    .innerJoin(media, eq(media.id, effectiveCoverId))
+    .where(eq(pieces.id, pieceId));
+  return row?.cover ?? null;
 }
 
 async function readBatchMembership(
@@ -68,15 +73,5 @@ async function readBatchMembership(
   return {
     position: members.findIndex(({ id }) => id === piece.id) + 1,
     pieceCount: members.length,
-  };
-}
-
-async function readStages(executor: Executor, pieceId: string): Promise<FieldsByStage> {
-  return {
-    formed: await readStageFields(executor, pieceId, 'formed'),
-    trimmed: await readStageFields(executor, pieceId, 'trimmed'),
-    bisque: await readStageFields(executor, pieceId, 'bisque'),
-    glazed: await readStageFields(executor, pieceId, 'glazed'),
-    finished: await readStageFields(executor, pieceId, 'finished'),
   };
 }

@@ -1,10 +1,10 @@
-import type { STAGE_TABLES } from '@/lib/database/schema';
 import type { Timestamps } from '@/lib/database/timestamps';
 import type { Stage } from '@/lib/domain/stages';
+import type { StageRecords } from '@/lib/piece-index/piece-records';
 
 /** The values that the user enters at each stage. */
 export type FieldsByStage = {
-  [Key in Stage]: Omit<(typeof STAGE_TABLES)[Key]['$inferSelect'], 'pieceId' | keyof Timestamps>;
+  [Key in Stage]: Omit<NonNullable<StageRecords[Key]>, 'pieceId' | keyof Timestamps>;
 };
 
 /** The fields of a stage that has no record. */
@@ -22,6 +22,15 @@ export const EMPTY_STAGE_FIELDS: FieldsByStage = {
   glazed: { date: null, notes: null, cone: null, atmosphere: null },
   finished: { date: null, notes: null, heightMm: null, widthMm: null, weightG: null },
 };
+
+export function pickStageFields<Key extends Stage>(
+  stage: Key,
+  record: StageRecords[Stage],
+): FieldsByStage[Key] {
+  if (!record) return EMPTY_STAGE_FIELDS[stage];
+  const { pieceId, createdAt, updatedAt, ...fields } = record;
+  return { ...EMPTY_STAGE_FIELDS[stage], ...fields };
+}
 
 /** Any subset of the fields of any stage. */
 export type AnyStageFields = Partial<

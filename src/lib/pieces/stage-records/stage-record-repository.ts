@@ -6,7 +6,7 @@ import { createTimestamps, getNextUpdatedAt } from '@/lib/database/timestamps';
 import type { Stage } from '@/lib/domain/stages';
 import { reindexPieces } from '@/lib/piece-index/reindex-pieces';
 
-import { EMPTY_STAGE_FIELDS, type FieldsByStage } from './stage-fields';
+import { pickStageFields, type FieldsByStage } from './stage-fields';
 
 type StageTable = (typeof STAGE_TABLES)[Stage];
 
@@ -17,9 +17,7 @@ export async function readStageFields<Key extends Stage>(
 ): Promise<FieldsByStage[Key]> {
   const table: StageTable = STAGE_TABLES[stage];
   const [record] = await executor.select().from(table).where(eq(table.pieceId, pieceId));
-  if (!record) return EMPTY_STAGE_FIELDS[stage];
-  const { pieceId: recordKey, createdAt, updatedAt, ...fields } = record;
-  return { ...EMPTY_STAGE_FIELDS[stage], ...fields };
+  return pickStageFields(stage, record ?? null);
 }
 
 /** Writes only `changes` to the stage's record, which it creates if needed. It does not reindex. */
