@@ -10,3 +10,5 @@ preload_app = False
 graceful_timeout = 10
 # Longer than the 60 s idle timeout of common proxies, so that the proxy closes first.
 keepalive = 75
+# All instances of one user would share the default path of this unused socket.
+control_socket_disable = True

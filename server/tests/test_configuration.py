@@ -1,3 +1,5 @@
+from unittest.mock import patch
+
 import pytest
 
 from dev.server.configuration import build_environment
@@ -31,6 +33,12 @@ def test_cors_origins_are_comma_separated(settings, monkeypatch):
         monkeypatch.setenv(name, value)
 
     assert Settings().cors_origins == [ORIGIN, "http://localhost:8082"]
+
+
+def test_media_directory_must_be_writable(settings):
+    # File permissions have no effect if the tests run as root.
+    with patch("os.access", return_value=False), pytest.raises(ValueError, match="not writable"):
+        Settings(**dict(settings))
 
 
 def test_smtp_username_requires_a_password():

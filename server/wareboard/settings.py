@@ -1,5 +1,7 @@
 """Configuration, read from environment variables of the same names in upper case."""
 
+import os
+from pathlib import Path
 from typing import Annotated, Literal, Self
 
 from flask import current_app
@@ -39,6 +41,13 @@ class Settings(EnvironmentSettings):
     cors_origins: Annotated[list[str], NoDecode] = []
     trusted_proxy_count: NonNegativeInt = 0
     rate_limits: RateLimitSettings = Field(default_factory=RateLimitSettings)
+
+    @field_validator("media_directory")
+    @classmethod
+    def check_write_access(cls, directory: Path) -> Path:
+        if not os.access(directory, os.W_OK):
+            raise ValueError("the directory is not writable")
+        return directory
 
     @field_validator("cors_origins", mode="before")
     @classmethod
