@@ -28,6 +28,10 @@ def test_feed_lists_newest_first(author):
     assert list_ids(author, "/posts") == post_ids[::-1]
 
 
+def test_empty_cursor_selects_the_first_page(member, post):
+    assert list_ids(member, "/posts", cursor="") == [post["id"]]
+
+
 def test_full_last_page_has_no_cursor(author, post):
     assert author.get("/posts?limit=1").json["nextCursor"] is None
 

@@ -45,7 +45,7 @@ def fetch_page(statement: AnySelect, query: PageQuery, parameters: Mapping[str, 
     """Executes a `statement` built by `paginate_descending` or `paginate_ascending`."""
     # One extra row shows whether another page exists.
     page_parameters = {**parameters, "row_limit": query.limit + 1}
-    if query.cursor is not None:
+    if query.cursor:
         page_parameters["cursor"] = int(query.cursor)
     result = db.session.connection().execute(statement, page_parameters)
     column_names = list(result.keys())

@@ -26,7 +26,7 @@ IdempotencyKeyText = Annotated[str, Field(min_length=1, max_length=100), NO_NUL]
 
 
 class PageQuery(Schema):
-    cursor: Annotated[str, Field(pattern=r"^[0-9]{1,18}$")] | None = Field(
+    cursor: Annotated[str, Field(pattern=r"^[0-9]{0,18}$")] | None = Field(
         default=None, description="`nextCursor` of the previous page."
     )
     limit: int = Field(default=20, ge=1, le=50)
