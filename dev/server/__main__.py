@@ -1,12 +1,15 @@
 """Runs the API and the worker for development, with sample data and printed sign-in codes."""
 
 import argparse
+import os
 import sys
 import tempfile
 from pathlib import Path
 
 import psycopg
 from pydantic import SecretStr
+from sqlalchemy import URL
+from sqlalchemy.exc import DBAPIError
 
 from dev.server.configuration import UNLIMITED_RATES, build_environment, open_migrated_app
 from dev.server.databases import create_database_if_absent, format_url, get_database_url
@@ -31,30 +34,34 @@ def parse_arguments() -> argparse.Namespace:
     return parser.parse_args()
 
 
+def create_media_directory(database_url: URL) -> Path:
+    """Returns the same temporary directory on every run by one user with one database."""
+    directory = Path(tempfile.gettempdir()) / f"{database_url.database}-media-{os.getuid()}"
+    directory.mkdir(mode=0o700, exist_ok=True)
+    return directory
+
+
 def main() -> None:
     arguments = parse_arguments()
     exit_on_termination_signal()
     database_url = get_database_url()
-    try:
-        create_database_if_absent(database_url)
-    except psycopg.Error as error:
-        sys.exit(
-            f"The API did not start, because the database {database_url} is unavailable "
-            f"({str(error).splitlines()[0]}). Start PostgreSQL or set DATABASE_URL. "
-            "The notebook works without the API."
-        )
-
-    media_directory = Path(tempfile.gettempdir()) / f"{database_url.database}-media"
-    media_directory.mkdir(exist_ok=True)
     settings = Settings(
         secret_key=DEVELOPMENT_SECRET_KEY,
         database_url=format_url(database_url),
-        media_directory=media_directory,
+        media_directory=create_media_directory(database_url),
         cors_origins=arguments.cors_origin,
         rate_limits=UNLIMITED_RATES,
     )
-    with open_migrated_app(settings):
-        seed_posts(seed_accounts())
+    try:
+        create_database_if_absent(database_url)
+        with open_migrated_app(settings):
+            seed_posts(seed_accounts())
+    except (psycopg.Error, DBAPIError) as error:
+        sys.exit(
+            f"The API did not start, because the database {database_url} is unavailable "
+            f"({str(error).splitlines()[0]}). Start PostgreSQL, or set DATABASE_URL to a database "
+            "that your role owns or can create. The notebook works without the API."
+        )
 
     environment = build_environment(settings)
     # Listens on every interface, so that a phone on the same network can connect.

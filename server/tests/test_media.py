@@ -140,6 +140,12 @@ def test_download_is_excluded_from_shared_caches(member):
     assert member.get(f"/media/{upload_photo(member)}").cache_control.private
 
 
+def test_upload_recreates_a_deleted_media_directory(member, settings):
+    settings.media_directory.rmdir()
+
+    assert upload_file(member, encode_image()).status_code == 201
+
+
 def test_missing_file_is_not_found(member, settings):
     key = upload_photo(member)
     for path in list_media_files(settings):

@@ -17,7 +17,7 @@ def get_media_path(key: UUID, size: MediaSize) -> Path:
 def write_media_files(key: UUID, jpeg_by_size: Mapping[MediaSize, bytes]) -> None:
     for size, jpeg in jpeg_by_size.items():
         path = get_media_path(key, size)
-        path.parent.mkdir(exist_ok=True)
+        path.parent.mkdir(parents=True, exist_ok=True)
         with path.open("wb") as file:
             file.write(jpeg)
             file.flush()
