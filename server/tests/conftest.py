@@ -5,10 +5,12 @@ from itertools import count
 
 import pytest
 from aiosmtpd.controller import Controller
-from sqlalchemy import delete
+from psycopg.sql import SQL
+from sqlalchemy import delete, make_url
 from sqlalchemy.orm import Session
 
 from dev.server.configuration import create_temporary_settings, open_migrated_app
+from dev.server.databases import execute_database_command
 from tests.support import (
     FakeMailSender,
     SmtpInbox,
@@ -28,6 +30,10 @@ from wareboard.settings import RateLimitSettings
 @pytest.fixture(scope="session")
 def settings():
     with create_temporary_settings() as temporary_settings:
+        execute_database_command(
+            SQL("ALTER DATABASE {} SET synchronous_commit = off"),
+            make_url(temporary_settings.database_url),
+        )
         with open_migrated_app(temporary_settings):
             temporary_settings.rate_limits = RateLimitSettings()
         yield temporary_settings

@@ -2,6 +2,7 @@
 
 import json
 from contextlib import ExitStack
+from uuid import uuid4
 
 import pytest
 import websocket
@@ -47,27 +48,38 @@ def open_socket(api_url):
 
 
 @pytest.fixture
-def connect_socket(open_socket):
+def receive_events(app):
+    """Returns the events that a socket has received since the previous call."""
+
+    def receive(socket):
+        # Events arrive in commit order, and those of a hidden post reach only its author.
+        sentinel = Post(id=uuid4(), author_id=socket.account_id, hidden=True)
+        with app.app_context():
+            publish_event(PostEventName.CHANGED, sentinel)
+            db.session.commit()
+        events = []
+        while str(sentinel.id) not in (packet := socket.recv()):
+            events.append(json.loads(packet.removeprefix(EVENT)))
+        return events
+
+    return receive
+
+
+@pytest.fixture
+def connect_socket(open_socket, receive_events):
     def connect(client, **options):
         socket = open_socket({"token": client.token}, **options)
         assert socket.recv().startswith(CONNECT)
+        socket.account_id = client.account_id
+        # Discards events that were committed before the connection but relayed after it.
+        receive_events(socket)
         return socket
 
     return connect
 
 
-def receive_event(socket):
-    return json.loads(socket.recv().removeprefix(EVENT))
-
-
 def build_event(name, post):
     return [name, {"postId": post["id"], "authorId": post["author"]["id"]}]
-
-
-def assert_no_pending_event(socket, client):
-    """Events arrive in commit order, so a new post's event is next only if none is pending."""
-    sentinel_post = create_post(client)
-    assert receive_event(socket) == build_event("post.created", sentinel_post)
 
 
 def terminate_listener_connection(database):
@@ -90,14 +102,16 @@ def test_socket_of_a_suspended_account_is_refused(open_socket, create_member):
     assert socket.recv() == CONNECT_ERROR + '{"message":"account_suspended"}'
 
 
-def test_new_post_reaches_the_sockets_of_every_process(settings, connect_socket, author, member):
+def test_new_post_reaches_the_sockets_of_every_process(
+    settings, connect_socket, receive_events, author, member
+):
     with run_api(build_environment(settings)) as second_api:
-        sockets = [connect_socket(member), connect_socket(member, url=second_api.url)]
+        sockets = [connect_socket(author), connect_socket(member, url=second_api.url)]
 
         post = create_post(author)
 
-        events = [receive_event(socket) for socket in sockets]
-    assert events == [build_event("post.created", post)] * 2
+        events = [receive_events(socket) for socket in sockets]
+    assert events == [[build_event("post.created", post)]] * 2
 
 
 @pytest.mark.parametrize(
@@ -109,70 +123,77 @@ def test_new_post_reaches_the_sockets_of_every_process(settings, connect_socket,
         ("DELETE /account", "post.removed"),
     ],
 )
-def test_request_emits_an_event(connect_socket, author, member, route, expected_name):
+def test_request_emits_an_event(
+    connect_socket, receive_events, author, member, post, route, expected_name
+):
     socket = connect_socket(member)
-    post = create_post(author)
-    receive_event(socket)
     method, path = route.format(**post).split()
 
     author.open(path, method=method, json={"body": "Thanks"})
 
-    assert receive_event(socket) == build_event(expected_name, post)
+    assert receive_events(socket) == [build_event(expected_name, post)]
 
 
-def test_rolled_back_transaction_emits_nothing(app, connect_socket, member, post):
+def test_rolled_back_transaction_emits_nothing(app, connect_socket, receive_events, member, post):
     socket = connect_socket(member)
 
     with app.app_context():
         publish_event(PostEventName.CHANGED, db.session.get_one(Post, post["id"]))
         db.session.rollback()
 
-    assert_no_pending_event(socket, member)
+    assert receive_events(socket) == []
 
 
 def test_hiding_a_post_removes_it_for_members_and_changes_it_for_its_author(
-    connect_socket, author, member, moderator, post
+    connect_socket, receive_events, author, member, moderator, post
 ):
     member_socket, author_socket = connect_socket(member), connect_socket(author)
 
     moderate_item(moderator, post, "hide")
 
-    assert receive_event(member_socket) == build_event("post.removed", post)
-    assert receive_event(author_socket) == build_event("post.changed", post)
+    assert receive_events(member_socket) == [build_event("post.removed", post)]
+    assert receive_events(author_socket) == [build_event("post.changed", post)]
 
 
-def test_hidden_post_emits_nothing_to_members(connect_socket, author, member, moderator, post):
-    socket = connect_socket(member)
+def test_hidden_post_emits_nothing_to_members(
+    connect_socket, receive_events, author, member, moderator, post
+):
     moderate_item(moderator, post, "hide")
-    receive_event(socket)
+    socket = connect_socket(member)
 
     create_comment(author, post)
     author.delete(f"/posts/{post['id']}")
 
-    assert_no_pending_event(socket, member)
+    assert receive_events(socket) == []
 
 
-def test_blocked_author_emits_nothing_to_the_blocker(connect_socket, author, member):
+def test_blocked_author_emits_nothing_to_the_blocker(
+    connect_socket, receive_events, author, member
+):
     socket = connect_socket(member)
     member.put(f"/blocks/{author.account_id}")
 
     create_post(author)
 
-    assert_no_pending_event(socket, member)
+    assert receive_events(socket) == []
 
 
-def test_suspension_removes_the_authors_other_posts(connect_socket, author, moderator, post):
+def test_suspension_removes_the_authors_other_posts(
+    connect_socket, receive_events, author, moderator, post
+):
     reported_post = create_post(author)
     socket = connect_socket(moderator)
 
     moderate_item(moderator, reported_post, "suspend")
 
-    assert receive_event(socket) == build_event("post.removed", reported_post)
-    assert receive_event(socket) == build_event("post.removed", post)
+    assert receive_events(socket) == [
+        build_event("post.removed", reported_post),
+        build_event("post.removed", post),
+    ]
 
 
 def test_suspension_changes_the_posts_that_the_author_commented_on(
-    connect_socket, member, moderator, post
+    connect_socket, receive_events, member, moderator, post
 ):
     create_comment(member, post)
     reported_post = create_post(member)
@@ -180,18 +201,22 @@ def test_suspension_changes_the_posts_that_the_author_commented_on(
 
     moderate_item(moderator, reported_post, "suspend")
 
-    assert receive_event(socket) == build_event("post.removed", reported_post)
-    assert receive_event(socket) == build_event("post.changed", post)
+    assert receive_events(socket) == [
+        build_event("post.removed", reported_post),
+        build_event("post.changed", post),
+    ]
 
 
-def test_post_of_a_suspended_author_emits_nothing(connect_socket, author, member, moderator, post):
+def test_post_of_a_suspended_author_emits_nothing(
+    connect_socket, receive_events, author, member, moderator, post
+):
     create_comment(member, post)
     moderate_item(moderator, create_post(author), "suspend")
     socket = connect_socket(moderator)
 
     member.delete("/account")
 
-    assert_no_pending_event(socket, moderator)
+    assert receive_events(socket) == []
 
 
 def test_change_to_too_many_posts_disconnects_sockets(connect_socket, database, author, member):
@@ -227,7 +252,9 @@ def test_listener_outage_disconnects_sockets(connect_socket, database, member):
     assert socket.recv() == DISCONNECT
 
 
-def test_events_resume_after_a_listener_outage(connect_socket, database, author, member):
+def test_events_resume_after_a_listener_outage(
+    connect_socket, receive_events, database, author, member
+):
     first_socket = connect_socket(member)
     terminate_listener_connection(database)
     first_socket.recv()
@@ -235,4 +262,4 @@ def test_events_resume_after_a_listener_outage(connect_socket, database, author,
 
     post = create_post(author)
 
-    assert receive_event(socket) == build_event("post.created", post)
+    assert receive_events(socket) == [build_event("post.created", post)]

@@ -3,6 +3,7 @@
 import logging
 import smtplib
 import ssl
+from datetime import timedelta
 
 import pytest
 import trustme
@@ -95,6 +96,16 @@ def test_temporary_recipient_failure_schedules_a_retry(app, database, start_smtp
         run_job(app, send_pending_codes)
 
     assert database.scalar(select(SignInCode.send_after <= func.now() + RETRY_DELAY))
+
+
+def test_retry_delay_is_a_tenth_of_the_age_of_an_old_request(app, database):
+    database.execute(update(SignInCode).values(requested_at=func.now() - timedelta(hours=1)))
+
+    with pytest.raises(ConnectionRefusedError):
+        run_job(app, send_pending_codes)
+
+    delay = database.scalar(select(SignInCode.send_after - func.now()))
+    assert timedelta(minutes=5) < delay < timedelta(minutes=7)
 
 
 def test_permanent_recipient_failure_is_not_retried(app, database, start_smtp_server):

@@ -87,6 +87,7 @@ def test_beat_delivers_a_code_whose_worker_was_killed(
         inbox.wait_for_code()
     inbox.is_stalled = False
     database.execute(update(SignInCode).values(send_after=SignInCode.send_after - DELIVERY_LEASE))
+    database.execute(text("DELETE FROM kombu_message"))
 
     with run_worker(environment, ENTRY_POINT):
         code = inbox.wait_for_code()

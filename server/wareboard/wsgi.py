@@ -9,7 +9,7 @@ from wareboard.jobs.celery_app import get_celery
 from wareboard.mail import SmtpMailSender
 from wareboard.settings import Settings, SmtpSettings
 
-# gunicorn stops if a worker exits with this code. After exit code 1, it restarts the worker forever.
+# gunicorn stops if a worker exits with this code. After code 1, it restarts the worker.
 APP_LOAD_ERROR_EXIT_CODE = 4
 
 try:

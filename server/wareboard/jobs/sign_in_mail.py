@@ -12,6 +12,8 @@ from wareboard.models import SignInCode
 # If a worker is killed during delivery, another takes the request after this long.
 DELIVERY_LEASE = timedelta(seconds=60)
 RETRY_DELAY = timedelta(seconds=10)
+# A tenth of the age of the request. SQLAlchemy's Interval type has no division operator.
+BACKOFF_DELAY = func.age(func.now(), SignInCode.requested_at).op("/")(10)
 
 logger = logging.getLogger(__name__)
 
@@ -24,9 +26,7 @@ def send_pending_codes() -> None:
         except RecipientRejectedError as error:
             logger.warning("Sign-in code not delivered: %s", error)
         except OSError:
-            # The delay grows with the age of the request.
-            backoff = (func.now() - SignInCode.requested_at) * 0.1
-            set_send_after(email, code, func.now() + func.greatest(RETRY_DELAY, backoff))
+            set_send_after(email, code, func.now() + func.greatest(RETRY_DELAY, BACKOFF_DELAY))
             raise
         set_send_after(email, code, None)
 
