@@ -77,6 +77,7 @@ def test_invalid_post_names_the_field_and_stores_nothing(
         ("POST /posts/{id}/comments", "body", " \n "),
         ("POST /posts/{id}/comments", "body", "\0"),
         pytest.param("POST /posts/{id}/comments", "body", "x" * 1001, id="long comment"),
+        ("POST /posts/{id}/comments", "idempotencyKey", "\0"),
         ("POST /posts/{id}/report", "reason", "\0"),
     ],
 )

@@ -6,6 +6,7 @@ from sqlalchemy import update
 
 from tests.support import (
     build_post_body,
+    create_comment,
     create_post,
     encode_image,
     get_error,
@@ -132,3 +133,10 @@ def test_repeated_post_is_not_rate_limited(author, set_limit):
     author.post("/posts", json=body)
 
     assert author.post("/posts", json=body).status_code == 201
+
+
+def test_repeated_comment_is_not_rate_limited(member, post, set_limit):
+    set_limit("comments_per_hour", 1)
+    comment = create_comment(member, post, idempotencyKey="key")
+
+    assert create_comment(member, post, idempotencyKey="key") == comment

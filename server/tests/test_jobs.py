@@ -110,6 +110,23 @@ def test_files_of_an_interrupted_upload_are_deleted(member, settings, run_jobs_a
     assert list_media_files(settings) == []
 
 
+@pytest.mark.parametrize(
+    ("route", "expected_task"),
+    [
+        ("POST /auth/request-code", "send_pending_codes"),
+        ("DELETE /posts/{id}", "delete_pending_files"),
+        ("DELETE /account", "delete_pending_files"),
+    ],
+)
+def test_request_triggers_its_task(app, author, post, route, expected_task):
+    method, path = route.format(**post).split()
+
+    with patch.object(get_celery(app), "send_task") as send_task:
+        author.open(path, method=method, json={"email": author.email})
+
+    assert send_task.call_args.args == (expected_task,)
+
+
 def test_broker_outage_loses_no_deletion(app, author, post, settings, run_jobs_after):
     with patch.object(get_celery(app), "send_task", side_effect=OperationalError):
         response = author.delete(f"/posts/{post['id']}")
