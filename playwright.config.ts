@@ -6,7 +6,10 @@ const previewPort = process.env.PREVIEW_PORT ?? '8083';
 const previewUrl = `http://localhost:${previewPort}`;
 
 export default defineConfig({
-  testDir: 'e2e',
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+  ],
   // The first test waits for Metro to build the bundle.
   timeout: 300_000,
   expect: { timeout: 20_000 },

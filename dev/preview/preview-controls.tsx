@@ -1,6 +1,16 @@
 import { useState, type ReactNode } from 'react';
 
 import { isFakeApiSelected, toggleFakeApi } from './api-selection';
+import { DENIED_PERMISSIONS_STORAGE_KEY } from './preview-media-services';
+
+function isCameraDenied(): boolean {
+  return localStorage.getItem(DENIED_PERMISSIONS_STORAGE_KEY) === 'camera';
+}
+
+function toggleCameraPermission(): void {
+  localStorage.setItem(DENIED_PERMISSIONS_STORAGE_KEY, isCameraDenied() ? '' : 'camera');
+  location.reload();
+}
 
 /** Development tools beside the app. */
 export function PreviewControls(): ReactNode {
@@ -15,6 +25,9 @@ export function PreviewControls(): ReactNode {
           <button onClick={() => location.assign('/?data=sample')}>Load sample notebook</button>
           <button onClick={toggleFakeApi}>
             {isFakeApiSelected() ? 'Use the real server' : 'Use the in-memory Feed'}
+          </button>
+          <button onClick={toggleCameraPermission}>
+            {isCameraDenied() ? 'Allow the camera' : 'Deny the camera'}
           </button>
         </>
       )}
