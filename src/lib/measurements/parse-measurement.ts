@@ -12,7 +12,7 @@ import {
 /** `value` is in millimeters or grams, and is null for blank text. */
 export type MeasurementResult = ParseResult<number | null>;
 
-export const MAX_MEASUREMENT_TEXT_LENGTH = 40;
+const MAX_MEASUREMENT_TEXT_LENGTH = 40;
 
 type DefaultUnit = LengthUnit | WeightUnit;
 

@@ -2,10 +2,16 @@
 export type ParseResult<Value> = { ok: true; value: Value } | { ok: false; error: string };
 
 const VULGAR_FRACTIONS = /[¼-¾⅐-⅞]/g;
-const FULL_WIDTH_CHARACTERS = /[\uff01-\uff5e]/g;
+/** Full-width ASCII, and squared unit symbols such as "㎝". */
+const FULL_WIDTH_CHARACTERS = /[\uff01-\uff5e\u3380-\u33df]/g;
+/** A number pad types these in Arabic and Persian locales. The last hex digit is the value. */
+const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+const ARABIC_DECIMAL_SEPARATOR = /\u066b/g;
+/** Zero-width spaces and direction marks, which pasted text can contain. */
+const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 const DECIMAL = /^(?:\d+(?:[.,]\d*)?|[.,]\d+)$/;
-const FRACTION = /^(?:(\d+)(?: |- ?))?(\d+) ?\/ ?(\d+)$/;
+const FRACTION = /^(?:(\d+)(?: | ?- ?))?(\d+) ?\/ ?(\d+)$/;
 const COMMA_GROUPED = /^[1-9]\d{0,2}(?:,\d{3})+(?:\.\d+)?$/;
 const POINT_OR_SPACE_GROUPED = /^[1-9]\d{0,2}(?:[. ]\d{3})+(?:,\d+)?$/;
 const AMBIGUOUS_POINT = /^[1-9]\d{0,2}\.\d{3}$/;
@@ -13,12 +19,15 @@ const AMBIGUOUS_POINT = /^[1-9]\d{0,2}\.\d{3}$/;
 /** The divisions of rulers and scales. "8/12" is more likely two measurements than a fraction. */
 const DENOMINATORS = [2, 3, 4, 8, 16, 32, 64];
 
-/** Rewrites "4½" as "4 1/2" and full-width characters as ASCII, and collapses whitespace. */
+/** Rewrites "4½" as "4 1/2" and other scripts' numerals as ASCII, and collapses whitespace. */
 export function normalizeNumerals(text: string): string {
   // NFKC on the whole text would turn "4½" into "41⁄2" and "4²" into "42".
   return text
     .replace(VULGAR_FRACTIONS, (fraction) => ` ${fraction.normalize('NFKC')}`)
     .replace(FULL_WIDTH_CHARACTERS, (character) => character.normalize('NFKC'))
+    .replace(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(ARABIC_DECIMAL_SEPARATOR, '.')
+    .replace(INVISIBLE_CHARACTERS, '')
     .replace(/⁄/g, '/')
     .replace(/\s+/g, ' ')
     .trim();

@@ -5,12 +5,13 @@ describe('parseQuantity', () => {
     ['1', 1],
     [' 50 ', 50],
     ['１２', 12],
+    ['١٢', 12],
     ['', 1],
   ])('reads %j as %d', (text, expected) => {
     expect(parseQuantity(text)).toBe(expected);
   });
 
-  it.each(['0', '51', '-2', '2.5', '1e1', '0x10', '1 2', 'twelve'])('rejects %j', (text) => {
+  it.each(['0', '51', '-2', '2.5', '1e1', '0x10', '1 2', '1²', 'twelve'])('rejects %j', (text) => {
     expect(parseQuantity(text)).toBeNull();
   });
 });

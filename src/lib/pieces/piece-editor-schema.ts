@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { normalizeText, trimToNull } from '@/lib/text/normalize-text';
+import { normalizeNumerals } from '@/lib/measurements/parse-number';
+import { trimToNull } from '@/lib/text/normalize-text';
 
 import { MAX_BATCH_SIZE, type PieceFields } from './create-pieces';
 
@@ -9,7 +10,7 @@ export const MAX_FORM_LENGTH = 60;
 
 /** Returns the quantity that `text` names, 1 if it is blank, or null if it is invalid. */
 export function parseQuantity(text: string): number | null {
-  const digits = normalizeText(text) || '1';
+  const digits = normalizeNumerals(text) || '1';
   const quantity = Number(digits);
   return /^\d+$/.test(digits) && quantity >= 1 && quantity <= MAX_BATCH_SIZE ? quantity : null;
 }
