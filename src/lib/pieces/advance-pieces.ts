@@ -1,24 +1,12 @@
 import { groupByKey } from '@/lib/collections/arrays';
-import { isOneOf } from '@/lib/database/conditions';
-import type { Database, Executor } from '@/lib/database/database';
-import { pieces, type Piece } from '@/lib/database/schema';
-import { getPieceTitle } from '@/lib/domain/display-names';
-import { getNextStage, STAGE_LABELS, type Stage } from '@/lib/domain/stages';
-import { reindexPieces } from '@/lib/piece-index/reindex-pieces';
+import type { Database } from '@/lib/database/database';
+import type { Piece } from '@/lib/database/schema';
+import { getNextStage, STAGE_LABELS } from '@/lib/domain/stages';
 import { formatCount } from '@/lib/text/format-text';
 
-import { writeStage } from './piece-stage';
-import { fillStageDates, revertStageDates, type StageDateWrite } from './stage-dates';
-
-const MAX_TOAST_TITLE_LENGTH = 40;
-
-/** The pieces that one Advance moved from `previousStage` to `stage`. */
-interface StageTransition {
-  previousStage: Stage;
-  stage: Stage;
-  pieces: Piece[];
-  dateWrite: StageDateWrite;
-}
+import { getPieceIds, readPieces } from './read-pieces';
+import { getShortTitle } from './short-title';
+import { undoTransitions, writeTransition, type StageTransition } from './stage-transitions';
 
 export interface AdvanceResult {
   transitions: StageTransition[];
@@ -38,30 +26,14 @@ export function advancePieces(
 
     for (const [previousStage, group] of groupByKey(movablePieces, (piece) => piece.stage)) {
       const stage = getNextStage(previousStage);
-      if (!stage) continue;
-      await writeStage(transaction, getIds(group), stage);
-      const dateWrite = await fillStageDates(transaction, getIds(group), stage);
-      transitions.push({ previousStage, stage, pieces: group, dateWrite });
+      if (stage) transitions.push(await writeTransition(transaction, group, previousStage, stage));
     }
-
-    await reindexPieces(transaction, getIds(movablePieces));
     return { transitions, skippedCount: requestedPieces.length - movablePieces.length };
   });
 }
 
-/** Reverts the stage, status and date that `advancePieces` wrote, unless the piece moved again. */
 export function undoAdvance(database: Database, { transitions }: AdvanceResult): Promise<void> {
-  return database.runTransaction(async (transaction) => {
-    for (const { previousStage, stage, pieces: group, dateWrite } of transitions) {
-      const currentPieces = await readPieces(transaction, getIds(group));
-      const unmovedIds = new Set(getIds(currentPieces.filter((piece) => piece.stage === stage)));
-      const datedIds = dateWrite.pieceIds.filter((pieceId) => unmovedIds.has(pieceId));
-
-      await writeStage(transaction, [...unmovedIds], previousStage);
-      await revertStageDates(transaction, { ...dateWrite, pieceIds: datedIds });
-      await reindexPieces(transaction, [...unmovedIds]);
-    }
-  });
+  return undoTransitions(database, transitions);
 }
 
 export function canAdvance({ stage, status }: Pick<Piece, 'stage' | 'status'>): boolean {
@@ -69,7 +41,7 @@ export function canAdvance({ stage, status }: Pick<Piece, 'stage' | 'status'>): 
 }
 
 export function getAdvancedIds({ transitions }: AdvanceResult): string[] {
-  return transitions.flatMap((transition) => getIds(transition.pieces));
+  return transitions.flatMap((transition) => getPieceIds(transition.pieces));
 }
 
 /** Returns the text of the toast that follows an Advance. */
@@ -87,18 +59,4 @@ export function describeAdvance({ transitions, skippedCount }: AdvanceResult): s
       : `${countText} moved to their next stage`;
   if (skippedCount === 0) return summary;
   return `${summary}. Skipped ${formatCount(skippedCount, 'finished or abandoned piece')}.`;
-}
-
-/** Returns "Mug #12" in place of a title that would push the stage out of the toast. */
-function getShortTitle(piece: Piece): string {
-  const title = getPieceTitle(piece);
-  return title.length > MAX_TOAST_TITLE_LENGTH ? getPieceTitle({ ...piece, title: null }) : title;
-}
-
-function readPieces(executor: Executor, pieceIds: readonly string[]): Promise<Piece[]> {
-  return executor.select().from(pieces).where(isOneOf(pieces.id, pieceIds));
-}
-
-function getIds(group: readonly Piece[]): string[] {
-  return group.map((piece) => piece.id);
 }

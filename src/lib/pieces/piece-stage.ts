@@ -1,24 +1,24 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
-import { isOneOf } from '@/lib/database/conditions';
-import type { Database, Executor } from '@/lib/database/database';
+import type { Database } from '@/lib/database/database';
 import { pieces } from '@/lib/database/schema';
 import { getNextUpdatedAt } from '@/lib/database/timestamps';
-import { getImpliedStatus, STAGES, type Stage } from '@/lib/domain/stages';
+import { getImpliedStatus, type Stage } from '@/lib/domain/stages';
 import { reindexPieces } from '@/lib/piece-index/reindex-pieces';
 
-import { fillStageDates } from './stage-dates';
+import { readPieces } from './read-pieces';
+import { writeTransition, type StageTransition } from './stage-transitions';
 
-/** Moves a piece to any `stage`. A forward move dates that stage, but not the skipped stages. */
-export function setPieceStage(database: Database, pieceId: string, stage: Stage): Promise<void> {
+/** Moves a piece to any `stage`. Returns null if the piece is already there or does not exist. */
+export function setPieceStage(
+  database: Database,
+  pieceId: string,
+  stage: Stage,
+): Promise<StageTransition | null> {
   return database.runTransaction(async (transaction) => {
-    const [piece] = await transaction.select().from(pieces).where(eq(pieces.id, pieceId));
-    if (!piece || piece.stage === stage) return;
-
-    await writeStage(transaction, [pieceId], stage);
-    const isForwardMove = STAGES.indexOf(stage) > STAGES.indexOf(piece.stage);
-    if (isForwardMove) await fillStageDates(transaction, [pieceId], stage);
-    await reindexPieces(transaction, [pieceId]);
+    const [piece] = await readPieces(transaction, [pieceId]);
+    if (!piece || piece.stage === stage) return null;
+    return writeTransition(transaction, [piece], piece.stage, stage);
   });
 }
 
@@ -29,7 +29,7 @@ export function setPieceAbandoned(
   isAbandoned: boolean,
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    const [piece] = await transaction.select().from(pieces).where(eq(pieces.id, pieceId));
+    const [piece] = await readPieces(transaction, [pieceId]);
     if (!piece) return;
 
     const status = isAbandoned ? 'abandoned' : getImpliedStatus(piece.stage);
@@ -39,17 +39,4 @@ export function setPieceAbandoned(
       .where(eq(pieces.id, pieceId));
     await reindexPieces(transaction, [pieceId]);
   });
-}
-
-/** Sets `stage` and the status that it implies. An abandoned piece stays abandoned. */
-export async function writeStage(
-  transaction: Executor,
-  pieceIds: readonly string[],
-  stage: Stage,
-): Promise<void> {
-  const status = sql`iif(${pieces.status} = 'abandoned', 'abandoned', ${getImpliedStatus(stage)})`;
-  await transaction
-    .update(pieces)
-    .set({ stage, status, updatedAt: getNextUpdatedAt(pieces) })
-    .where(isOneOf(pieces.id, pieceIds));
 }

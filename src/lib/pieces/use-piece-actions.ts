@@ -1,14 +1,26 @@
-import type { Stage } from '@/lib/domain/stages';
+import { STAGE_LABELS, type Stage } from '@/lib/domain/stages';
 import { showToast } from '@/lib/feedback/toast';
 import { useNotebookMutation, type NotebookMutation } from '@/lib/notebook/use-notebook-mutation';
 
 import { duplicatePiece } from './create-pieces';
 import { setPieceCover } from './piece-cover';
 import { setPieceAbandoned, setPieceStage } from './piece-stage';
+import { undoTransitions, type StageTransition } from './stage-transitions';
 
-export function useSetPieceStage(pieceId: string): NotebookMutation<Stage> {
-  return useNotebookMutation(({ database }, stage: Stage) =>
-    setPieceStage(database, pieceId, stage),
+/** Its Undo also removes the date that the move wrote, which moving back would keep. */
+export function useSetPieceStage(pieceId: string): NotebookMutation<Stage, StageTransition | null> {
+  const undoMutation = useNotebookMutation(({ database }, transition: StageTransition) =>
+    undoTransitions(database, [transition]),
+  );
+  return useNotebookMutation(
+    ({ database }, stage: Stage) => setPieceStage(database, pieceId, stage),
+    (transition) => {
+      if (!transition) return;
+      showToast({
+        message: `Moved to ${STAGE_LABELS[transition.stage]}`,
+        action: { label: 'Undo', onPress: () => undoMutation.mutate(transition) },
+      });
+    },
   );
 }
 

@@ -29,7 +29,7 @@ export function StageMenuChip({ detail: { piece, stages } }: { detail: PieceDeta
         </View>
       ),
       isSelected: stage === piece.stage,
-      onPress: () => stage !== piece.stage && stageMutation.mutate(stage),
+      onPress: () => stageMutation.mutate(stage),
     };
   }
 

@@ -4,13 +4,12 @@ import { formedData } from '@/lib/database/schema';
 import { UserError } from '@/lib/errors/user-error';
 import { MAX_NAME_LENGTH } from '@/lib/library/limits';
 import type { Notebook } from '@/lib/notebook/notebook-context';
-import { reindexPieces } from '@/lib/piece-index/reindex-pieces';
 import { readRecipe } from '@/lib/recipes/recipes';
 
 import { insertPieces } from '../create-pieces';
 import { insertLayer } from '../layers/layer-repository';
-import { writeStage } from '../piece-stage';
-import { fillStageDates } from '../stage-dates';
+import { readPieces } from '../read-pieces';
+import { writeTransition } from '../stage-transitions';
 
 /** Creates a tile that is Glazed today with one layer of `recipeId`, and returns its id. */
 export function createTestTile(
@@ -27,10 +26,9 @@ export function createTestTile(
     await insertPieces(transaction, [pieceId], { title, form: 'Test tile' });
     // The tile was formed on an earlier, unknown date.
     await transaction.delete(formedData).where(eq(formedData.pieceId, pieceId));
-    await writeStage(transaction, [pieceId], 'glazed');
-    await fillStageDates(transaction, [pieceId], 'glazed');
     await insertLayer(transaction, { id: generateId(), pieceId, recipeId, type: 'glaze' });
-    await reindexPieces(transaction, [pieceId]);
+    const tiles = await readPieces(transaction, [pieceId]);
+    await writeTransition(transaction, tiles, 'formed', 'glazed');
     return pieceId;
   });
 }
