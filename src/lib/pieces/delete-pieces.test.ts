@@ -42,6 +42,15 @@ describe('describeDeletion', () => {
     });
   });
 
+  it('names a piece with a long title by its form and number', async () => {
+    const notebook = await createTestNotebook();
+    const pieceIds = await createPieces(notebook, { title: 'x'.repeat(120), form: 'Mug' });
+
+    const { title } = await describeDeletion(notebook.database, pieceIds);
+
+    expect(title).toBe('Delete Mug #1?');
+  });
+
   it('counts the photos and videos of the given pieces only', async () => {
     const notebook = await createTestNotebook();
     const pieceIds = await createPieces(notebook, {}, 3);

@@ -3,11 +3,13 @@ import { and, eq } from 'drizzle-orm';
 import { isOneOf } from '@/lib/database/conditions';
 import type { Database } from '@/lib/database/database';
 import { media, pieces, type MediaKind } from '@/lib/database/schema';
-import { getPieceTitle } from '@/lib/domain/display-names';
 import { deleteOwnerMedia } from '@/lib/media/delete-media';
 import { deletePendingFiles } from '@/lib/media/pending-file-deletions';
 import type { Notebook } from '@/lib/notebook/notebook-context';
 import { formatCount } from '@/lib/text/format-text';
+
+import { readPieces } from './read-pieces';
+import { getShortTitle } from './short-title';
 
 /** Deletes pieces with their stage records, layers, reflections, media records and media files. */
 export async function deletePieces(
@@ -30,14 +32,10 @@ export function describeDeletion(
     const countMedia = (kind: MediaKind): PromiseLike<number> =>
       executor.$count(media, and(isOneOf(media.ownerId, pieceIds), eq(media.kind, kind)));
     const contents = describeContents(await countMedia('photo'), await countMedia('video'));
-    const [piece] = await executor
-      .select()
-      .from(pieces)
-      .where(isOneOf(pieces.id, pieceIds))
-      .limit(1);
+    const [piece] = await readPieces(executor, pieceIds.slice(0, 1));
 
     const isSinglePiece = piece !== undefined && pieceIds.length === 1;
-    const subject = isSinglePiece ? getPieceTitle(piece) : formatCount(pieceIds.length, 'piece');
+    const subject = isSinglePiece ? getShortTitle(piece) : formatCount(pieceIds.length, 'piece');
     return {
       title: `Delete ${subject}?`,
       message: `This also deletes ${isSinglePiece ? 'its' : 'their'} ${contents}. It can’t be undone.`,
