@@ -1,5 +1,3 @@
-import { eq } from 'drizzle-orm';
-
 import { groupByKey } from '@/lib/collections/arrays';
 import { isOneOf } from '@/lib/database/conditions';
 import type { Database, Executor } from '@/lib/database/database';
@@ -8,6 +6,7 @@ import { getNextUpdatedAt } from '@/lib/database/timestamps';
 import { reindexPieces } from '@/lib/piece-index/reindex-pieces';
 
 import type { PieceFields } from './create-pieces';
+import { getPieceIds, readPieces } from './read-pieces';
 
 export type FolderAssignment = Pick<Piece, 'id' | 'folderId'>;
 
@@ -18,10 +17,12 @@ export function updatePiece(
   fields: Partial<PieceFields>,
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    const [piece] = await transaction.select().from(pieces).where(eq(pieces.id, pieceId));
+    const [piece] = await readPieces(transaction, [pieceId]);
     const storedFields: Record<string, unknown> = { ...piece };
     const hasChange = Object.entries(fields).some(([name, value]) => value !== storedFields[name]);
-    if (hasChange) await writeFields(transaction, [pieceId], fields);
+    if (!hasChange) return;
+    await writePieceFields(transaction, [pieceId], fields);
+    await reindexPieces(transaction, [pieceId]);
   });
 }
 
@@ -37,8 +38,9 @@ export function filePieces(
       .from(pieces)
       .where(isOneOf(pieces.id, pieceIds));
     const changedAssignments = assignments.filter((piece) => piece.folderId !== folderId);
-    const changedIds = changedAssignments.map((piece) => piece.id);
-    await writeFields(transaction, changedIds, { folderId });
+    const changedIds = getPieceIds(changedAssignments);
+    await writePieceFields(transaction, changedIds, { folderId });
+    await reindexPieces(transaction, changedIds);
     return changedAssignments;
   });
 }
@@ -52,13 +54,14 @@ export function restoreFolderAssignments(
     const existingFolders = await transaction.select({ id: folders.id }).from(folders);
     for (const [previousId, group] of groupByKey(assignments, (piece) => piece.folderId)) {
       const folderId = existingFolders.some(({ id }) => id === previousId) ? previousId : null;
-      const pieceIds = group.map((piece) => piece.id);
-      await writeFields(transaction, pieceIds, { folderId });
+      await writePieceFields(transaction, getPieceIds(group), { folderId });
     }
+    await reindexPieces(transaction, getPieceIds(assignments));
   });
 }
 
-async function writeFields(
+/** Writes `fields` to each of `pieceIds`. It does not reindex. */
+export async function writePieceFields(
   transaction: Executor,
   pieceIds: readonly string[],
   fields: Partial<PieceFields>,
@@ -67,5 +70,4 @@ async function writeFields(
     .update(pieces)
     .set({ ...fields, updatedAt: getNextUpdatedAt(pieces) })
     .where(isOneOf(pieces.id, pieceIds));
-  await reindexPieces(transaction, pieceIds);
 }

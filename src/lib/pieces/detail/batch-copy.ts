@@ -33,6 +33,11 @@ export function readBatchTargets(executor: Executor, pieceId: string): Promise<P
     );
 }
 
+/** Compares two JSON values by content. Objects must list their keys in the same order. */
+export function areValuesEqual(first: unknown, second: unknown): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
 export function describeConflict({ pieceCount, fieldLabels }: BatchConflict): string {
   const subject = formatCount(pieceCount, 'other piece has', 'other pieces have');
   const fieldList = fieldLabels.join(', ').replace(/, (?=[^,]*$)/, ' and ');

@@ -6,6 +6,7 @@ import { createTimestamps } from '@/lib/database/timestamps';
 import type { Notebook } from '@/lib/notebook/notebook-context';
 import { reindexPieces } from '@/lib/piece-index/reindex-pieces';
 import {
+  areValuesEqual,
   readBatchTargets,
   type BatchCopyResult,
   type ConflictPolicy,
@@ -14,7 +15,7 @@ import {
 import { pickLayerFields } from './layer-fields';
 import { readLayers } from './layer-repository';
 
-export interface LayersChange {
+interface LayersChange {
   pieceId: string;
   previousLayers: DecorationLayer[];
   copiedLayers: DecorationLayer[];
@@ -95,5 +96,5 @@ async function replaceLayers(
 }
 
 function haveEqualFields(first: DecorationLayer[], second: DecorationLayer[]): boolean {
-  return JSON.stringify(first.map(pickLayerFields)) === JSON.stringify(second.map(pickLayerFields));
+  return areValuesEqual(first.map(pickLayerFields), second.map(pickLayerFields));
 }

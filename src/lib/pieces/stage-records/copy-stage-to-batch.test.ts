@@ -1,4 +1,7 @@
+import { getPieceDetail } from '@/lib/pieces/detail/piece-detail';
+import { updatePiece } from '@/lib/pieces/update-pieces';
 import { createTestDatabase } from '@tests/support/test-database';
+import { createTestMaterial } from '@tests/support/test-library';
 import { createTestBatch, getStageFields } from '@tests/support/test-piece-detail';
 import { createTestPiece } from '@tests/support/test-records';
 
@@ -114,5 +117,41 @@ describe('undoStageCopy', () => {
     await undoStageCopy(database, 'bisque', changes);
 
     expect(await getBisque(second)).toEqual({ ...EMPTY_FIELDS, cone: '08' });
+  });
+});
+
+describe('the clay body', () => {
+  const copyFormed = (policy) => copyStageToBatch(database, source.id, 'formed', policy);
+  const getClayName = async (piece) => (await getPieceDetail(database, piece.id)).clayName;
+  const getTargetClayNames = () => Promise.all([second, third].map(getClayName));
+
+  beforeEach(async () => {
+    const porcelain = await createTestMaterial(database, { product: 'Porcelain', type: 'clay' });
+    await updatePiece(database, source.id, { clayBodyText: 'Buff' });
+    await updatePiece(database, second.id, { clayBodyId: porcelain.id });
+  });
+
+  it.each([
+    ['abort', ['Porcelain', null]],
+    ['skip', ['Porcelain', 'Buff']],
+    ['overwrite', ['Buff', 'Buff']],
+  ])('is copied with Formed under the policy %s', async (policy, expectedNames) => {
+    await copyFormed(policy);
+
+    expect(await getTargetClayNames()).toEqual(expectedNames);
+  });
+
+  it('is not copied with another stage', async () => {
+    await copyBisque('overwrite');
+
+    expect(await getTargetClayNames()).toEqual(['Porcelain', null]);
+  });
+
+  it('is restored by undoStageCopy', async () => {
+    const { changes } = await copyFormed('overwrite');
+
+    await undoStageCopy(database, 'formed', changes);
+
+    expect(await getTargetClayNames()).toEqual(['Porcelain', null]);
   });
 });

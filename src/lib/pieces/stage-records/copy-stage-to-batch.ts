@@ -2,23 +2,27 @@ import type { Database, Executor } from '@/lib/database/database';
 import { STAGES, type Stage } from '@/lib/domain/stages';
 import { reindexPieces } from '@/lib/piece-index/reindex-pieces';
 import {
+  areValuesEqual,
   readBatchTargets,
   type BatchCopyResult,
   type ConflictPolicy,
 } from '@/lib/pieces/detail/batch-copy';
+import { readPieces } from '@/lib/pieces/read-pieces';
 
 import {
-  STAGE_FIELD_LABELS,
-  STAGE_FIELD_NAMES,
-  type AnyStageFields,
-  type StageFieldName,
-} from './stage-fields';
-import { readStageFields, writeStageFields } from './stage-record-repository';
+  COPYABLE_FIELD_LABELS,
+  COPYABLE_FIELD_NAMES,
+  hasFields,
+  readCopyableFields,
+  writeCopyableFields,
+  type CopyableFieldName,
+  type CopyableFields,
+} from './copyable-fields';
 
-export interface StageChange {
+interface StageChange {
   pieceId: string;
-  previousFields: AnyStageFields;
-  copiedFields: AnyStageFields;
+  previousFields: CopyableFields;
+  copiedFields: CopyableFields;
 }
 
 /** Copies the fields that are set at `stage` to the rest of the batch. A blank field erases nothing. */
@@ -32,7 +36,7 @@ export function copyStageToBatch(
     const differences = await readDifferences(transaction, sourcePieceId, stage);
     const conflicts = differences.map(getConflictingNames).filter((names) => names.length > 0);
     if (conflictPolicy === 'abort' && conflicts.length > 0) {
-      const fieldLabels = [...new Set(conflicts.flat())].map((name) => STAGE_FIELD_LABELS[name]);
+      const fieldLabels = [...new Set(conflicts.flat())].map((name) => COPYABLE_FIELD_LABELS[name]);
       return { status: 'conflict', pieceCount: conflicts.length, fieldLabels };
     }
 
@@ -40,12 +44,10 @@ export function copyStageToBatch(
       .map((difference) => (conflictPolicy === 'skip' ? omitConflicts(difference) : difference))
       .filter(({ copiedFields }) => hasFields(copiedFields));
     for (const { pieceId, copiedFields } of changes) {
-      await writeStageFields(transaction, pieceId, stage, copiedFields);
+      await writeCopyableFields(transaction, pieceId, stage, copiedFields);
     }
-    await reindexPieces(
-      transaction,
-      changes.map((change) => change.pieceId),
-    );
+    const changedIds = changes.map((change) => change.pieceId);
+    await reindexPieces(transaction, changedIds);
     return { status: 'copied', changes };
   });
 }
@@ -58,17 +60,17 @@ export function undoStageCopy(
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     for (const { pieceId, previousFields, copiedFields } of changes) {
-      const currentFields: AnyStageFields = await readStageFields(transaction, pieceId, stage);
+      const [piece] = await readPieces(transaction, [pieceId]);
+      if (!piece) continue;
+      const currentFields = await readCopyableFields(transaction, piece, stage);
       const fields = pickFields(
         previousFields,
-        (name) => currentFields[name] === copiedFields[name],
+        (name) => name in copiedFields && areValuesEqual(currentFields[name], copiedFields[name]),
       );
-      if (hasFields(fields)) await writeStageFields(transaction, pieceId, stage, fields);
+      await writeCopyableFields(transaction, pieceId, stage, fields);
     }
-    await reindexPieces(
-      transaction,
-      changes.map((change) => change.pieceId),
-    );
+    const changedIds = changes.map((change) => change.pieceId);
+    await reindexPieces(transaction, changedIds);
   });
 }
 
@@ -77,39 +79,40 @@ async function readDifferences(
   sourcePieceId: string,
   stage: Stage,
 ): Promise<StageChange[]> {
-  const sourceFields: AnyStageFields = await readStageFields(executor, sourcePieceId, stage);
+  const [source] = await readPieces(executor, [sourcePieceId]);
+  if (!source) return [];
+
+  const sourceFields = await readCopyableFields(executor, source, stage);
   const differences: StageChange[] = [];
   for (const target of await readBatchTargets(executor, sourcePieceId)) {
-    const previousFields: AnyStageFields = await readStageFields(executor, target.id, stage);
+    const previousFields = await readCopyableFields(executor, target, stage);
     // Advance keeps an existing date, so a piece that is behind must not receive one.
     const isBehind = STAGES.indexOf(target.stage) < STAGES.indexOf(stage);
     const fields = isBehind ? { ...sourceFields, date: null } : sourceFields;
     const copiedFields = pickFields(
       fields,
-      (name) => fields[name] !== null && fields[name] !== previousFields[name],
+      (name) => fields[name] !== null && !areValuesEqual(fields[name], previousFields[name]),
     );
     differences.push({ pieceId: target.id, previousFields, copiedFields });
   }
   return differences;
 }
 
-function getConflictingNames({ previousFields, copiedFields }: StageChange): StageFieldName[] {
-  return STAGE_FIELD_NAMES.filter((name) => name in copiedFields && previousFields[name] !== null);
+function getConflictingNames({ previousFields, copiedFields }: StageChange): CopyableFieldName[] {
+  return COPYABLE_FIELD_NAMES.filter(
+    (name) => name in copiedFields && previousFields[name] !== null,
+  );
 }
 
 function omitConflicts(change: StageChange): StageChange {
-  const isBlank = (name: StageFieldName): boolean => change.previousFields[name] === null;
+  const isBlank = (name: CopyableFieldName): boolean => change.previousFields[name] === null;
   return { ...change, copiedFields: pickFields(change.copiedFields, isBlank) };
 }
 
 function pickFields(
-  fields: AnyStageFields,
-  predicate: (name: StageFieldName) => boolean,
-): AnyStageFields {
-  const names = STAGE_FIELD_NAMES.filter((name) => name in fields && predicate(name));
+  fields: CopyableFields,
+  predicate: (name: CopyableFieldName) => boolean,
+): CopyableFields {
+  const names = COPYABLE_FIELD_NAMES.filter((name) => name in fields && predicate(name));
   return Object.fromEntries(names.map((name) => [name, fields[name]]));
-}
-
-function hasFields(fields: AnyStageFields): boolean {
-  return Object.keys(fields).length > 0;
 }

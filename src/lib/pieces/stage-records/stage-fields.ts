@@ -31,28 +31,3 @@ export function pickStageFields<Key extends Stage>(
   const { pieceId, createdAt, updatedAt, ...fields } = record;
   return { ...EMPTY_STAGE_FIELDS[stage], ...fields };
 }
-
-/** Any subset of the fields of any stage. */
-export type AnyStageFields = Partial<
-  FieldsByStage['formed'] &
-    FieldsByStage['trimmed'] &
-    FieldsByStage['bisque'] &
-    FieldsByStage['glazed'] &
-    FieldsByStage['finished']
->;
-export type StageFieldName = keyof AnyStageFields;
-
-/** The name of each field inside a sentence. */
-export const STAGE_FIELD_LABELS: Record<StageFieldName, string> = {
-  method: 'method',
-  date: 'date',
-  heightMm: 'height',
-  widthMm: 'width',
-  wetWeightG: 'wet weight',
-  weightG: 'weight',
-  cone: 'cone',
-  atmosphere: 'atmosphere',
-  notes: 'notes',
-};
-
-export const STAGE_FIELD_NAMES = Object.keys(STAGE_FIELD_LABELS) as StageFieldName[];
