@@ -162,6 +162,8 @@ describe('the list after Advance', () => {
   it('reads no page while Piece Detail covers it', async () => {
     const app = await renderMugs(1);
     await pressButton(/^Mug #1, /);
+    await screen.findByRole('tab', { name: 'Summary' });
+    await advanceTime(ADVANCE_THROTTLE_MS);
     const pageStatement = expect.stringContaining('order by "piece_index"."creationSortKey"');
 
     const coveredStatements = await recordStatements(app, () =>

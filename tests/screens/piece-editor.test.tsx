@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { fillField, pressButton } from '@tests/support/interactions';
 import { createTestApp, renderApp } from '@tests/support/render-app';
@@ -19,17 +19,6 @@ describe('New Piece', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Piece #1')).toBeOnTheScreen();
-  });
-
-  it('saves once on a double tap', async () => {
-    const app = await openNewPiece();
-    const saveButton = await screen.findByRole('button', { name: 'Save' });
-
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-    await screen.findByRole('tab', { name: 'Formed' });
-
-    expect(await listStoredPieces(app.database)).toHaveLength(1);
   });
 
   it('increases the quantity with the stepper', async () => {

@@ -1,14 +1,16 @@
 import { screen } from 'expo-router/testing-library';
 
+import { ADVANCE_THROTTLE_MS } from '@/lib/pieces/use-advance-pieces';
+
 import { pressButton } from './interactions';
 import { advanceTime, createTestApp, renderApp } from './render-app';
 import { createTestPiece } from './test-records';
 
-/** Launches the app on the Piece Detail of `piece`. */
+/** Launches the app on the Piece Detail of `piece`, and waits until its footer accepts taps. */
 export async function openPiece(app, piece) {
   await renderApp(app, `/pieces/${piece.id}`);
   await screen.findByRole('tab', { name: 'Summary' });
-  await advanceTime(0);
+  await advanceTime(ADVANCE_THROTTLE_MS);
 }
 
 /** Launches a new app on the Piece Detail of a new piece that has `fields`. */

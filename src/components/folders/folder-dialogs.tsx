@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { FieldRow } from '@/components/ui/field';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { useFormSubmission } from '@/components/ui/use-form-submission';
 import type { Folder } from '@/lib/database/schema';
 import { buildFolderNameSchema } from '@/lib/folders/folder-name';
 import { useCreateFolder, useFolders, useRenameFolder } from '@/lib/folders/use-folders';
@@ -19,7 +20,11 @@ export function NewFolderDialog({ onCreated, onClose }: NewFolderDialogProps): R
   const createMutation = useCreateFolder(onCreated);
   return (
     <Dialog title="New folder" onClose={onClose}>
-      <FolderNameForm submitLabel="Create" mutation={createMutation} onCancel={onClose} />
+      <FolderNameForm
+        submitLabel="Create"
+        saveName={createMutation.mutateAsync}
+        onCancel={onClose}
+      />
     </Dialog>
   );
 }
@@ -36,7 +41,7 @@ export function RenameFolderDialog({ folder, onClose }: RenameFolderDialogProps)
       <FolderNameForm
         folder={folder}
         submitLabel="Rename"
-        mutation={renameMutation}
+        saveName={renameMutation.mutateAsync}
         onCancel={onClose}
       />
     </Dialog>
@@ -46,42 +51,39 @@ export function RenameFolderDialog({ folder, onClose }: RenameFolderDialogProps)
 interface FolderNameFormProps {
   folder?: Folder;
   submitLabel: string;
-  mutation: { mutate: (name: string) => void; isPending: boolean };
+  saveName: (name: string) => Promise<unknown>;
   onCancel: () => void;
 }
 
 function FolderNameForm({
   folder,
   submitLabel,
-  mutation,
+  saveName,
   onCancel,
 }: FolderNameFormProps): ReactNode {
   const { data: folders = [] } = useFolders();
   const otherNames = folders.filter(({ id }) => id !== folder?.id).map(({ name }) => name);
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(buildFolderNameSchema(otherNames)),
     defaultValues: { name: folder?.name ?? '' },
   });
-
-  function submitName(): void {
-    if (!mutation.isPending) void handleSubmit(({ name }) => mutation.mutate(name))();
-  }
+  const { submitForm, isSubmitDisabled } = useFormSubmission(form, ({ name }) => saveName(name));
 
   return (
     <>
       <FormTextField
-        control={control}
+        control={form.control}
         name="name"
         label="Folder name"
         placeholder="A collection, class or technique"
         autoFocus
         enterKeyHint="done"
         submitBehavior="submit"
-        onSubmitEditing={submitName}
+        onSubmitEditing={submitForm}
       />
       <FieldRow>
         <Button variant="neutral" label="Cancel" onPress={onCancel} />
-        <Button label={submitLabel} disabled={mutation.isPending} onPress={submitName} />
+        <Button label={submitLabel} disabled={isSubmitDisabled} onPress={submitForm} />
       </FieldRow>
     </>
   );

@@ -9,7 +9,7 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
-import { showWriteError } from '@/lib/feedback/toast';
+import { useFormSubmission } from '@/components/ui/use-form-submission';
 import type { PieceFields } from '@/lib/pieces/create-pieces';
 import {
   buildPieceEditorValues,
@@ -36,16 +36,16 @@ export function PieceEditor<Result>({
   savePiece,
   onSaved,
 }: PieceEditorProps<Result>): ReactNode {
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(pieceEditorSchema),
     defaultValues: buildPieceEditorValues(initialFields),
     mode: 'onChange',
   });
-  const { isDirty, isSubmitting, isSubmitSuccessful } = formState;
-  const disableDiscardGuard = useDiscardGuard(isDirty);
+  const { control, formState } = form;
+  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
   const quantity = parseQuantity(useWatch({ control, name: 'quantity' })) ?? 1;
 
-  const submitForm = handleSubmit(async (output) => {
+  const { submitForm, isSubmitDisabled } = useFormSubmission(form, async (output) => {
     const result = await savePiece(output);
     disableDiscardGuard();
     onSaved(result);
@@ -57,8 +57,8 @@ export function PieceEditor<Result>({
       footer={
         <Button
           label={quantity > 1 ? `Save ${quantity} pieces` : 'Save'}
-          disabled={isSubmitting || isSubmitSuccessful}
-          onPress={() => void submitForm().catch(showWriteError)}
+          disabled={isSubmitDisabled}
+          onPress={submitForm}
         />
       }
     >

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { EditorScreen } from '@/components/ui/editor-screen';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
+import { useFormSubmission } from '@/components/ui/use-form-submission';
 import { navigateBack } from '@/lib/navigation/navigate-back';
 import type { NamedLayer } from '@/lib/pieces/layers/layer-fields';
 import { getLayerFormValues, layerFormSchema } from '@/lib/pieces/layers/layer-form';
@@ -19,18 +20,19 @@ interface LayerEditorProps {
 }
 
 export function LayerEditor({ pieceId, layer }: LayerEditorProps): ReactNode {
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(layerFormSchema),
     defaultValues: getLayerFormValues(layer),
     mode: 'onTouched',
   });
-  const disableGuard = useDiscardGuard(formState.isDirty);
-  const saveMutation = useSaveLayer(pieceId, layer?.id, closeEditor);
+  const { isDirty } = form.formState;
+  const disableGuard = useDiscardGuard(isDirty);
+  const saveMutation = useSaveLayer(pieceId, layer?.id);
   const confirmDeletion = useConfirmLayerDeletion(closeEditor);
-  const submitForm = handleSubmit((fields) => {
+  const { submitForm, isSubmitDisabled } = useFormSubmission(form, async (fields) => {
     // An untouched form would add an empty layer, or make an unchanged one newer in a merge.
-    if (formState.isDirty) saveMutation.mutate(fields);
-    else closeEditor();
+    if (isDirty) await saveMutation.mutateAsync(fields);
+    closeEditor();
   });
 
   function closeEditor(): void {
@@ -42,10 +44,10 @@ export function LayerEditor({ pieceId, layer }: LayerEditorProps): ReactNode {
     <EditorScreen
       title={layer ? 'Edit Layer' : 'New Layer'}
       deleteAction={layer && { label: 'Delete layer', onPress: () => confirmDeletion(layer) }}
-      isSaveDisabled={saveMutation.isPending || saveMutation.isSuccess}
-      onSave={() => void submitForm()}
+      isSaveDisabled={isSubmitDisabled}
+      onSave={submitForm}
     >
-      <LayerFormFields control={control} />
+      <LayerFormFields control={form.control} />
     </EditorScreen>
   );
 }

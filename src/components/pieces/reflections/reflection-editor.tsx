@@ -7,6 +7,7 @@ import { DateField } from '@/components/ui/date-field';
 import { EditorScreen } from '@/components/ui/editor-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
+import { useFormSubmission } from '@/components/ui/use-form-submission';
 import type { Reflection } from '@/lib/database/schema';
 import { formatShortDate } from '@/lib/dates/calendar-date';
 import { navigateBack } from '@/lib/navigation/navigate-back';
@@ -23,16 +24,18 @@ interface ReflectionEditorProps {
 }
 
 export function ReflectionEditor({ pieceId, reflection }: ReflectionEditorProps): ReactNode {
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(reflectionFormSchema),
     defaultValues: getReflectionFormValues(reflection),
   });
+  const { control, formState } = form;
   const disableGuard = useDiscardGuard(formState.isDirty);
-  const saveMutation = useSaveReflection(closeEditor);
+  const saveMutation = useSaveReflection();
   const deleteMutation = useDeleteReflection(closeEditor);
-  const submitForm = handleSubmit((fields) => {
-    if (formState.isDirty) saveMutation.mutate({ ...fields, id: reflection?.id, pieceId });
-    else closeEditor();
+  const { submitForm, isSubmitDisabled } = useFormSubmission(form, async (fields) => {
+    if (formState.isDirty)
+      await saveMutation.mutateAsync({ ...fields, id: reflection?.id, pieceId });
+    closeEditor();
   });
 
   function closeEditor(): void {
@@ -55,8 +58,8 @@ export function ReflectionEditor({ pieceId, reflection }: ReflectionEditorProps)
       deleteAction={
         reflection && { label: 'Delete reflection', onPress: () => confirmDeletion(reflection) }
       }
-      isSaveDisabled={saveMutation.isPending || saveMutation.isSuccess}
-      onSave={() => void submitForm()}
+      isSaveDisabled={isSubmitDisabled}
+      onSave={submitForm}
     >
       <FormTextField
         control={control}

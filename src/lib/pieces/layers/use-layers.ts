@@ -14,14 +14,9 @@ export function useLayer(layerId: string): UseQueryResult<NamedLayer | null> {
 export function useSaveLayer(
   pieceId: string,
   layerId: string | undefined,
-  onSaved: () => void,
 ): NotebookMutation<LayerFields> {
-  return useNotebookMutation(
-    (notebook, fields: LayerFields) =>
-      layerId
-        ? updateLayer(notebook.database, layerId, fields)
-        : addLayer(notebook, pieceId, fields),
-    onSaved,
+  return useNotebookMutation((notebook, fields: LayerFields) =>
+    layerId ? updateLayer(notebook.database, layerId, fields) : addLayer(notebook, pieceId, fields),
   );
 }
 

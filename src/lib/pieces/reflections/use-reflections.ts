@@ -17,8 +17,8 @@ export function useReflection(reflectionId: string): UseQueryResult<Reflection |
   );
 }
 
-export function useSaveReflection(onSaved: () => void): NotebookMutation<ReflectionInput> {
-  return useNotebookMutation(saveReflection, onSaved);
+export function useSaveReflection(): NotebookMutation<ReflectionInput> {
+  return useNotebookMutation(saveReflection);
 }
 
 export function useDeleteReflection(onDeleted: () => void): NotebookMutation<Reflection> {
