@@ -1,9 +1,10 @@
 import { act, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
 
 import { NOTES_DEBOUNCE_MS } from '@/components/pieces/stages/stage-controls';
 import * as stageRecordHooks from '@/lib/pieces/stage-records/use-stage-records';
+import { ADVANCE_THROTTLE_MS } from '@/lib/pieces/use-advance-pieces';
 import { FakePager } from '@dev/fakes/fake-pager';
+import { setAppState } from '@tests/support/app-state';
 import { fillField, pressButton, pressControl, typeText } from '@tests/support/interactions';
 import { choosePieceAction, openPiece } from '@tests/support/open-piece-detail';
 import { advanceTime, createTestApp } from '@tests/support/render-app';
@@ -20,17 +21,11 @@ const getWriteCount = async () =>
 const setReadOnly = (isReadOnly) =>
   app.connection.executeScript(`PRAGMA query_only = ${isReadOnly}`);
 
-function emitAppState(state) {
-  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
-  return act(async () => listeners.forEach(([, listener]) => listener(state)));
-}
-
 function swipeToPage(pageIndex) {
   return act(async () => screen.UNSAFE_getByType(FakePager).props.onPageChange(pageIndex));
 }
 
 beforeEach(async () => {
-  AppState.addEventListener.mockClear();
   app = await createTestApp();
   piece = await createTestPiece(app.database);
   await createTestStageRecord(app.database, piece.id, 'formed', { heightMm: STORED_HEIGHT_MM });
@@ -78,8 +73,8 @@ describe('a measurement', () => {
     ['a tab swipe', () => swipeToPage(1)],
     ['Advance', () => pressButton('Advance to next stage')],
     ['opening another screen', () => choosePieceAction('Edit piece')],
-    ['the app switcher', () => emitAppState('inactive')],
-    ['backgrounding', () => emitAppState('background')],
+    ['the app switcher', () => setAppState('inactive')],
+    ['backgrounding', () => setAppState('background')],
   ])('that is still focused is saved by %s', async (_description, performAction) => {
     await typeText('Width', '9');
 
@@ -110,8 +105,13 @@ describe('an invalid measurement', () => {
     expect(await getFormedFields()).toMatchObject({ widthMm: 90 });
   });
 
-  it('is reported after Back', async () => {
-    await pressButton('Back');
+  it.each([
+    ['Back', () => pressButton('Back')],
+    ['a tab swipe', () => swipeToPage(1)],
+    ['Advance', () => pressButton('Advance to next stage')],
+  ])('is reported after %s hides it', async (_description, performAction) => {
+    await performAction();
+    await advanceTime(ADVANCE_THROTTLE_MS);
 
     expect(
       await screen.findByText('Height wasn’t saved. Enter 0.1 cm to 200 cm.'),

@@ -30,6 +30,8 @@ interface Edit {
   text: string;
   /** The text before the edit, or the last text that the edit saved. */
   savedText: string;
+  /** The last invalid text that a toast reported. */
+  reportedText?: string;
 }
 
 /**
@@ -56,13 +58,13 @@ export function useAutosaveInput<Value>({
     setError(null);
   }
 
-  function flushEdit(onInvalid: (message: string) => void = setError): Promise<void> {
+  function saveEdit(): Promise<void> {
     return mutex.runExclusive(async () => {
       const edit = editRef.current;
       if (!edit || edit.text === edit.savedText) return;
       const { text } = edit;
       const result = parseText(text);
-      if (!result.ok) return onInvalid(result.error);
+      if (!result.ok) return setError(result.error);
       try {
         await saveValue(result.value);
         edit.savedText = text;
@@ -77,23 +79,35 @@ export function useAutosaveInput<Value>({
     logError(`saveValue of "${label}"`, writeError);
     setError('Not saved yet.');
     // Retry also works after unmount, when the toast holds the only reference to the text.
-    const action = { label: 'Retry', onPress: () => void flushEdit() };
+    const action = { label: 'Retry', onPress: () => void saveEdit() };
     showToast({ message: getWriteErrorMessage(writeError), isError: true, action });
   }
 
   async function endEdit(): Promise<void> {
-    await flushEdit();
+    await saveEdit();
     if (editRef.current?.text !== editRef.current?.savedText) return;
     editRef.current = null;
     setDraftText(null);
   }
 
-  const handleFlush = useEffectEvent(() => flushEdit());
-  const handleUnmount = useEffectEvent(() =>
-    flushEdit((message) =>
-      showToast({ message: `${label} wasn’t saved. ${message}`, isError: true }),
-    ),
-  );
+  /** Shows a toast if the text is invalid, for when the inline error may be out of view. */
+  function reportInvalidText(): void {
+    const edit = editRef.current;
+    if (!edit || edit.text === edit.savedText) return;
+    const result = parseText(edit.text);
+    if (result.ok) return;
+    edit.reportedText = edit.text;
+    showToast({ message: `${label} wasn’t saved. ${result.error}`, isError: true });
+  }
+
+  const handleFlush = useEffectEvent(() => {
+    if (editRef.current?.text !== editRef.current?.reportedText) reportInvalidText();
+    return saveEdit();
+  });
+  const handleUnmount = useEffectEvent(() => {
+    reportInvalidText();
+    return saveEdit();
+  });
 
   useEffect(() => {
     const unregisterEdit = registerPendingEdit(() => handleFlush());
