@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
 import { createStylesHook, radii, spacing } from '@/components/ui/theme';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 
 import { FiltersForm, type FiltersFormProps } from './filters-form';
 
@@ -27,6 +28,7 @@ export function FiltersSheet({ criteria, onApply, onClose }: FiltersSheetProps):
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const closeSheet = (): void => sheetRef.current?.close();
+  useAnnouncement('Filters');
   return (
     <Overlay onClose={closeSheet}>
       <BottomSheet
