@@ -55,6 +55,25 @@ describe('Folders', () => {
     await waitFor(() => expect(getCardTitles()).toHaveLength(2));
   });
 
+  it('keeps the search when the folder filter is removed', async () => {
+    await pressButton('Market, 1 piece');
+    await fillField('Search pieces', 'vase');
+
+    await pressControl('checkbox', 'Folder: Market');
+
+    await waitFor(() => expect(getCardTitles()).toEqual(['Vase #2']));
+  });
+
+  it('clears the search when a folder opens', async () => {
+    await pressButton('Back');
+    await fillField('Search pieces', 'vase');
+
+    await pressButton('Folders');
+    await pressButton('Market, 1 piece');
+
+    await waitFor(() => expect(getCardTitles()).toEqual(['Mug #1']));
+  });
+
   it('preselects the open folder in New Piece', async () => {
     await pressButton('Market, 1 piece');
 

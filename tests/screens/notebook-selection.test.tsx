@@ -96,6 +96,25 @@ describe('selection mode', () => {
     expect(await screen.findByRole('heading', { name: '2 selected' })).toBeOnTheScreen();
   });
 
+  it('deselects the pieces when the filters change', async () => {
+    const { app } = await createAppWithMugs(1);
+    await selectFirstMug(app);
+
+    await pressControl('checkbox', 'Glazed 0');
+
+    expect(screen.getByRole('heading', { name: '0 selected' })).toBeOnTheScreen();
+  });
+
+  it('keeps the selection during a search, so that pieces can be picked by number', async () => {
+    const { app } = await createAppWithMugs(2);
+    await selectFirstMug(app);
+
+    await fillField('Search pieces', '#2');
+    await pressControl('checkbox', /^Mug #2, /);
+
+    expect(screen.getByRole('heading', { name: '2 selected' })).toBeOnTheScreen();
+  });
+
   it('advances only the selected pieces', async () => {
     const { app } = await createAppWithMugs(2);
     await selectFirstMug(app);

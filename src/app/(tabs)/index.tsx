@@ -13,8 +13,7 @@ export default function NotebookRoute(): ReactNode {
   const { folderId = null } = useLocalSearchParams<{ folderId?: string }>();
   const hasPiecesQuery = useHasPieces();
 
-  // The key clears the search and the filters, so that a folder opens with all of its pieces.
-  if (hasPiecesQuery.data) return <PieceBrowser key={folderId} folderId={folderId} />;
+  if (hasPiecesQuery.data) return <PieceBrowser folderId={folderId} />;
   return (
     <Screen header={<TabHeader title="Notebook" actions={<FoldersButton isLastAction />} />}>
       <QueryView query={hasPiecesQuery}>{() => <EmptyNotebook folderId={folderId} />}</QueryView>

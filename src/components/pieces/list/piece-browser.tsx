@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { spacing } from '@/components/ui/theme';
 import { useFolder } from '@/lib/folders/use-folders';
-import { EMPTY_FILTERS, type SortOrder } from '@/lib/pieces/list/piece-criteria';
+import { EMPTY_FILTERS, type PieceFilters, type SortOrder } from '@/lib/pieces/list/piece-criteria';
 import { usePieceCards } from '@/lib/pieces/list/use-piece-list';
 import { usePieceSelection } from '@/lib/pieces/list/use-piece-selection';
 
@@ -30,9 +30,22 @@ export function PieceBrowser({ folderId }: { folderId: string | null }): ReactNo
   const selection = usePieceSelection(criteria, cardsQuery.data);
   const { selectedIds, endSelection } = selection;
 
+  // A folder opens with all of its pieces. Leaving it keeps the search and the filters.
+  const [previousFolderId, setPreviousFolderId] = useState(folderId);
+  if (folderId !== previousFolderId) {
+    setPreviousFolderId(folderId);
+    if (folderId !== null) clearCriteria();
+  }
+
   function clearCriteria(): void {
     setSearchQuery('');
     setFilters(EMPTY_FILTERS);
+  }
+
+  /** Deselects all pieces, so that an action never includes one that `nextFilters` hides. */
+  function applyFilters(nextFilters: PieceFilters): void {
+    setFilters(nextFilters);
+    if (selectedIds) selection.selectNone();
   }
 
   return (
@@ -48,9 +61,9 @@ export function PieceBrowser({ folderId }: { folderId: string | null }): ReactNo
             onChangeText={setSearchQuery}
             style={styles.searchField}
           />
-          <FiltersButton criteria={criteria} onApply={setFilters} />
+          <FiltersButton criteria={criteria} onApply={applyFilters} />
         </View>
-        <FilterChips criteria={criteria} folderName={folder?.name} onChange={setFilters} />
+        <FilterChips criteria={criteria} folderName={folder?.name} onChange={applyFilters} />
       </View>
       <QueryView query={cardsQuery}>
         {(cards) =>
