@@ -51,10 +51,10 @@ export function getSuggestions(
       ...(await readRecentSuggestions(executor, role, text)),
       ...matches.items.map((choice) => ({ name: choice.name, choice })),
     ];
-    const namesakes = await findChoicesByName(executor, role, text);
+    const exactMatches = await findChoicesByName(executor, role, text);
     return {
       items: takeDistinct(candidates, ({ name, choice }) => choice?.id ?? name),
-      isNewName: text.trim() !== '' && namesakes.length === 0,
+      isNewName: text.trim() !== '' && exactMatches.length === 0,
     };
   });
 }

@@ -37,34 +37,49 @@ export function selectUsingPieceIds(reference: LibraryReference, nameKeys: NameK
     .select({ id: decorationLayers.pieceId })
     .from(decorationLayers)
     .where(isLayerLinkedTo(reference));
-  const typedLayers = builder
-    .select({ id: layerIndex.pieceId })
-    .from(layerIndex)
-    .innerJoin(decorationLayers, eq(decorationLayers.id, layerIndex.layerId))
-    .where(
-      and(
-        inArray(layerIndex.materialKey, nameKeys.layer),
-        isNull(sql`coalesce(${decorationLayers.materialId}, ${decorationLayers.recipeId})`),
-      ),
-    );
   const pickedClays = builder
     .select({ id: pieces.id })
     .from(pieces)
     .where(eq(pieces.clayBodyId, reference.id));
-  const typedClays = builder
+  const typedLayers = selectTypedLayers('pieceId', nameKeys.layer);
+  const typedClays = selectTypedClayPieceIds(nameKeys.clay);
+  // `union` would sort each part, and SQLite then prefers a table scan to the key's index.
+  return sql`(
+    select * from ${pickedClays} union all select * from ${typedClays}
+    union all select * from ${pickedLayers} union all select * from ${typedLayers}
+  )`;
+}
+
+/** A subquery for `columnName` of the layers on which one of `nameKeys` was typed. */
+export function selectTypedLayers(columnName: 'layerId' | 'pieceId', nameKeys: string[]): SQL {
+  const query = new QueryBuilder()
+    .select({ id: layerIndex[columnName] })
+    .from(layerIndex)
+    .innerJoin(decorationLayers, eq(decorationLayers.id, layerIndex.layerId))
+    .where(
+      and(
+        inArray(layerIndex.materialKey, nameKeys),
+        isNull(sql`coalesce(${decorationLayers.materialId}, ${decorationLayers.recipeId})`),
+      ),
+    );
+  return sql`${query}`;
+}
+
+/** A subquery for the ids of the pieces on which one of `nameKeys` was typed as the clay body. */
+export function selectTypedClayPieceIds(nameKeys: string[]): SQL {
+  const query = new QueryBuilder()
     .select({ id: pieces.id })
     .from(pieceIndex)
     // A cross join fixes the join order, so that SQLite starts from the key.
     .crossJoin(pieces)
     .where(
       and(
-        inArray(pieceIndex.clayKey, nameKeys.clay),
+        inArray(pieceIndex.clayKey, nameKeys),
         eq(pieces.id, pieceIndex.pieceId),
         isNull(pieces.clayBodyId),
       ),
     );
-  // `union` would sort each part, and SQLite then prefers a table scan to the key's index.
-  return sql`${pickedClays.unionAll(typedClays).unionAll(pickedLayers).unionAll(typedLayers)}`;
+  return sql`${query}`;
 }
 
 export function countUsingPieces(database: Database, reference: LibraryReference): Promise<number> {

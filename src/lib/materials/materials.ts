@@ -4,9 +4,9 @@ import type { Database, Executor } from '@/lib/database/database';
 import { materials, type Material } from '@/lib/database/schema';
 import { createTimestamps, getNextUpdatedAt, type Timestamps } from '@/lib/database/timestamps';
 import { assertNotEmpty } from '@/lib/library/assert-not-empty';
-import { listLinkedPieceIds } from '@/lib/library/linked-pieces';
+import { propagateRename } from '@/lib/library/propagate-rename';
+import { readNameKeys } from '@/lib/library/usage';
 import { reindexLibraryRecords } from '@/lib/library-index/reindex-library';
-import { reindexPieces } from '@/lib/piece-index/reindex-pieces';
 
 export type MaterialFields = Omit<Material, 'id' | keyof Timestamps>;
 
@@ -23,6 +23,7 @@ export function saveMaterial(
   return database.runTransaction(async (transaction) => {
     await assertNotEmpty(transaction, id, fields);
     const previous = await readMaterial(transaction, id);
+    const previousKeys = await readNameKeys(transaction, id);
     await transaction
       .insert(materials)
       .values({ id, ...fields, ...createTimestamps() })
@@ -32,8 +33,7 @@ export function saveMaterial(
       });
     await reindexLibraryRecords(transaction, 'material', id);
     if (previous && (previous.brand !== fields.brand || previous.product !== fields.product)) {
-      const pieceIds = await listLinkedPieceIds(transaction, { kind: 'material', id });
-      await reindexPieces(transaction, pieceIds);
+      await propagateRename(transaction, { kind: 'material', id }, previousKeys);
     }
   });
 }

@@ -6,10 +6,10 @@ import { libraryIndex, recipes, type Recipe } from '@/lib/database/schema';
 import { createTimestamps, getNextUpdatedAt } from '@/lib/database/timestamps';
 import { assertNotEmpty } from '@/lib/library/assert-not-empty';
 import { isIndexRowOf, selectNewestPhoto } from '@/lib/library/library-sql';
-import { listLinkedPieceIds } from '@/lib/library/linked-pieces';
 import { readOffsetPage, type OffsetPage } from '@/lib/library/offset-page';
+import { propagateRename } from '@/lib/library/propagate-rename';
+import { readNameKeys } from '@/lib/library/usage';
 import { reindexLibraryRecords } from '@/lib/library-index/reindex-library';
-import { reindexPieces } from '@/lib/piece-index/reindex-pieces';
 
 import type { RecipeFields } from './recipe-fields';
 
@@ -43,6 +43,7 @@ export function saveRecipe(database: Database, id: string, fields: RecipeFields)
   return database.runTransaction(async (transaction) => {
     await assertNotEmpty(transaction, id, fields);
     const previous = await readRecipe(transaction, id);
+    const previousKeys = await readNameKeys(transaction, id);
     await transaction
       .insert(recipes)
       .values({ id, ...fields, ...createTimestamps() })
@@ -52,10 +53,7 @@ export function saveRecipe(database: Database, id: string, fields: RecipeFields)
       });
     await reindexLibraryRecords(transaction, 'recipe', id);
     if (previous && previous.name !== fields.name) {
-      await reindexPieces(
-        transaction,
-        await listLinkedPieceIds(transaction, { kind: 'recipe', id }),
-      );
+      await propagateRename(transaction, { kind: 'recipe', id }, previousKeys);
     }
   });
 }

@@ -87,6 +87,15 @@ describe('listResults', () => {
     ]);
   });
 
+  it('lists the pieces of one date by descending number', async () => {
+    for (const pieceNumber of [1, 2, 3, 4, 5])
+      await createLayeredPiece({ pieceNumber }, [{ materialId: glaze.id }]);
+
+    const results = await getResults(glaze);
+
+    expect(results.map(({ pieceNumber }) => pieceNumber)).toEqual([5, 4, 3, 2, 1]);
+  });
+
   it('returns the cover photo', async () => {
     const piece = await createLayeredPiece({}, [{ materialId: glaze.id }]);
     const photo = await createTestMedia({ database }, piece.id);

@@ -41,6 +41,7 @@ export interface PieceResult extends ResultPiece {
 const RESULT_ORDER = [
   desc(eq(pieceIndex.stage, 'finished')),
   desc(pieceIndex.stageDate),
+  desc(pieceIndex.pieceNumber),
   pieceIndex.pieceId,
 ];
 
