@@ -94,6 +94,15 @@ describe('recipe editor', () => {
     expect((await saveAndReadRecipe()).lines).toEqual(LEACH_LINES.slice(1));
   });
 
+  it('restores a removed line at its index with Undo', async () => {
+    await openLeachRecipe('/edit');
+    await pressButton('Remove ingredient 2');
+
+    await pressButton('Undo');
+
+    expect(screen.getByLabelText('Ingredient 2')).toHaveDisplayValue('Silica');
+  });
+
   it('suggests an ingredient of an earlier recipe', async () => {
     await createTestRecipe(app.database, { lines: LEACH_LINES });
     await renderApp(app, '/recipes/new');
@@ -132,6 +141,57 @@ describe('pasting', () => {
     await pasteText('Blue\nSilica 100\nRutile 2-4%');
 
     expect(await screen.findByText(/what wasn’t clear: “Rutile 2-4%”/)).toBeOnTheScreen();
+  });
+
+  it('states a base total that is not 100', async () => {
+    await pasteText('Blue\nSilica 70\nEPK 44');
+
+    expect(await screen.findByText(/base totals 114%, not 100%/)).toBeOnTheScreen();
+  });
+
+  it('explains an additive in grams on a base in percent', async () => {
+    await pasteText('Blue\nSilica 100\nAdd 50 g bentonite');
+
+    expect(await screen.findByText(/each gram here is weighed out as 1%/)).toBeOnTheScreen();
+  });
+
+  it('replaces an unedited paste entirely', async () => {
+    await pasteText('Blue ^6\nSilica 100\n+ Rutile 4\nApply thickly.');
+    getStringAsync.mockResolvedValue('Green ^10\nEPK 100');
+
+    await pressButton(/Paste a recipe/);
+
+    expect(await saveAndReadRecipe()).toMatchObject({
+      name: 'Green',
+      maxCone: '10',
+      lines: [buildBaseLine('EPK', 100)],
+      notes: null,
+    });
+  });
+
+  it('replaces the ingredients of a saved recipe', async () => {
+    getStringAsync.mockResolvedValue('EPK 100');
+    await openLeachRecipe('/edit');
+
+    await pressButton(/Paste a recipe/);
+
+    expect(await saveAndReadRecipe()).toMatchObject({
+      name: 'Leach',
+      lines: [buildBaseLine('EPK', 100)],
+    });
+  });
+
+  it('reads a recipe that was pasted into Notes', async () => {
+    await renderApp(app, '/recipes/new');
+    await fillField('Notes', 'Blue\nSilica 60\nEPK 40\nApply thickly.');
+
+    await pressButton(/Use the recipe in Notes/);
+
+    expect(await saveAndReadRecipe()).toMatchObject({
+      name: 'Blue',
+      lines: [buildBaseLine('Silica', 60), buildBaseLine('EPK', 40)],
+      notes: 'Apply thickly.',
+    });
   });
 
   it('can be undone', async () => {

@@ -5,11 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLibraryEditor } from '@/components/library/use-library-editor';
 import { MediaStrip } from '@/components/media/media-strip';
-import { Button } from '@/components/ui/button';
 import { Chip, ChipGroup } from '@/components/ui/chip';
+import { EditorScreen } from '@/components/ui/editor-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { Screen, ScreenScrollView } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
 import { spacing } from '@/components/ui/theme';
 import type { Inspiration } from '@/lib/database/schema';
 import {
@@ -21,7 +19,7 @@ import { hasTag, toggleTag } from '@/lib/inspirations/tags';
 import { useTagCounts } from '@/lib/inspirations/use-inspirations';
 import { removeDuplicateNames } from '@/lib/library/name-lists';
 
-const STARTER_TAGS = ['form', 'glaze', 'surface', 'technique', 'firing'];
+const STARTER_TAGS = ['forms', 'glaze', 'surface', 'technique', 'firing'];
 const MAX_SUGGESTED_TAG_COUNT = 12;
 
 /** Edits `inspiration`, or creates one if it is null. */
@@ -45,46 +43,45 @@ export function InspirationEditor({ inspiration }: { inspiration: Inspiration | 
   );
 
   return (
-    <Screen
-      header={<ScreenHeader title={inspiration ? 'Edit Idea' : 'New Idea'} />}
-      footer={<Button label="Save" isLoading={editor.isSaving} onPress={editor.submitForm} />}
+    <EditorScreen
+      title={inspiration ? 'Edit Idea' : 'New Idea'}
+      isSaveDisabled={editor.isSaving}
+      onSave={editor.submitForm}
     >
-      <ScreenScrollView>
+      <FormTextField
+        control={control}
+        name="text"
+        label="Idea"
+        placeholder="A tip, a shape to try, a glaze you liked"
+        autoFocus={!inspiration}
+        multiline
+      />
+      <MediaStrip owner={editor.owner} isPhotosOnly />
+      <View style={styles.tags}>
         <FormTextField
           control={control}
-          name="text"
-          label="Idea"
-          placeholder="A tip, a shape to try, a glaze you liked"
-          autoFocus={!inspiration}
-          multiline
+          name="tags"
+          label="Tags"
+          placeholder="Separate with commas"
+          autoCapitalize="none"
         />
-        <MediaStrip owner={editor.owner} isPhotosOnly />
-        <View style={styles.tags}>
-          <FormTextField
-            control={control}
-            name="tags"
-            label="Tags"
-            placeholder="Separate with commas"
-            autoCapitalize="none"
-          />
-          <ChipGroup>
-            {suggestedTags.map((tag) => (
-              <Chip
-                key={tag}
-                label={tag}
-                isSelected={hasTag(tagsText, tag)}
-                onPress={() =>
-                  form.setValue('tags', toggleTag(tagsText, tag), {
-                    shouldDirty: true,
-                    shouldValidate: true,
-                  })
-                }
-              />
-            ))}
-          </ChipGroup>
-        </View>
-      </ScreenScrollView>
-    </Screen>
+        <ChipGroup>
+          {suggestedTags.map((tag) => (
+            <Chip
+              key={tag}
+              label={tag}
+              isSelected={hasTag(tagsText, tag)}
+              onPress={() =>
+                form.setValue('tags', toggleTag(tagsText, tag), {
+                  shouldDirty: true,
+                  shouldValidate: true,
+                })
+              }
+            />
+          ))}
+        </ChipGroup>
+      </View>
+    </EditorScreen>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
@@ -10,6 +10,11 @@ import type { LibraryReference } from '@/lib/library/choices';
 import { useChoice } from '@/lib/library/use-choices';
 
 import { LibraryThumbnail } from './library-thumbnail';
+
+/** A longer name is set in smaller type, so that it does not fill the screen. */
+const MAX_TITLE_VARIANT_LENGTH = 40;
+/** At the default text size. With less room, the text wraps below the picture. */
+const MIN_TEXT_WIDTH = 140;
 
 interface RecordHeadingProps {
   reference: LibraryReference;
@@ -28,12 +33,13 @@ export function RecordHeading({
   coneRange,
 }: RecordHeadingProps): ReactNode {
   const photoFileName = useChoice(reference.id)?.photoFileName ?? null;
+  const { fontScale } = useWindowDimensions();
   const coneText = formatConeRange(coneRange);
   return (
     <View style={styles.row}>
       <LibraryThumbnail kind={reference.kind} type={type} photoFileName={photoFileName} size={96} />
-      <View style={styles.text}>
-        <Text role="heading" variant="title">
+      <View style={[styles.text, { minWidth: MIN_TEXT_WIDTH * Math.min(fontScale, 2) }]}>
+        <Text role="heading" variant={name.length > MAX_TITLE_VARIANT_LENGTH ? 'heading' : 'title'}>
           {name}
         </Text>
         {subtitle !== '' && (
@@ -52,6 +58,6 @@ export function RecordHeading({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
   text: { flex: 1, gap: 2 },
 });

@@ -6,12 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { ConeRangeField } from '@/components/library/cone-range-field';
 import { useLibraryEditor } from '@/components/library/use-library-editor';
 import { MediaStrip } from '@/components/media/media-strip';
-import { Button } from '@/components/ui/button';
 import { ChipSelectField } from '@/components/ui/chip-select-field';
+import { EditorScreen } from '@/components/ui/editor-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { buildOptions } from '@/components/ui/options';
-import { Screen, ScreenScrollView } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
 import { SuggestionChips } from '@/components/ui/suggestion-chips';
 import { spacing } from '@/components/ui/theme';
 import type { Material } from '@/lib/database/schema';
@@ -40,67 +38,66 @@ export function MaterialEditor({ material }: { material: Material | null }): Rea
   const brand = useWatch({ control, name: 'brand' });
 
   return (
-    <Screen
-      header={<ScreenHeader title={material ? 'Edit Material' : 'New Material'} />}
-      footer={<Button label="Save" isLoading={editor.isSaving} onPress={editor.submitForm} />}
+    <EditorScreen
+      title={material ? 'Edit Material' : 'New Material'}
+      isSaveDisabled={editor.isSaving}
+      onSave={editor.submitForm}
     >
-      <ScreenScrollView>
-        <MediaStrip owner={editor.owner} isPhotosOnly />
+      <MediaStrip owner={editor.owner} isPhotosOnly />
+      <FormTextField
+        control={control}
+        name="product"
+        label="Product"
+        placeholder="The name on the jar or the bag"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <View style={styles.brand}>
         <FormTextField
           control={control}
-          name="product"
-          label="Product"
-          placeholder="The name on the jar or the bag"
+          name="brand"
+          label="Brand"
+          placeholder="Who makes it"
           autoCapitalize="words"
           autoCorrect={false}
         />
-        <View style={styles.brand}>
-          <FormTextField
-            control={control}
-            name="brand"
-            label="Brand"
-            placeholder="Who makes it"
-            autoCapitalize="words"
-            autoCorrect={false}
+        <SuggestionChips
+          suggestions={findCompletions(brands, brand)}
+          value={brand}
+          onSelect={(suggestion) => form.setValue('brand', suggestion, { shouldDirty: true })}
+        />
+      </View>
+      <Controller
+        control={control}
+        name="type"
+        render={({ field }) => (
+          <ChipSelectField
+            label="Type"
+            options={TYPE_OPTIONS}
+            value={field.value}
+            onChange={field.onChange}
           />
-          <SuggestionChips
-            suggestions={findCompletions(brands, brand)}
-            value={brand}
-            onSelect={(suggestion) => form.setValue('brand', suggestion, { shouldDirty: true })}
+        )}
+      />
+      <Controller
+        control={control}
+        name="coneRange"
+        render={({ field, fieldState }) => (
+          <ConeRangeField
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
           />
-        </View>
-        <Controller
-          control={control}
-          name="type"
-          render={({ field }) => (
-            <ChipSelectField
-              label="Type"
-              options={TYPE_OPTIONS}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-        <Controller
-          control={control}
-          name="coneRange"
-          render={({ field, fieldState }) => (
-            <ConeRangeField
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
-        <FormTextField
-          control={control}
-          name="notes"
-          label="Color notes"
-          placeholder="How it looks thin, thick and over texture"
-          multiline
-        />
-      </ScreenScrollView>
-    </Screen>
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="notes"
+        label="Color notes"
+        placeholder="How it looks thin, thick and over texture"
+        multiline
+      />
+    </EditorScreen>
   );
 }
 

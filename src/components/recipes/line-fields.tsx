@@ -8,10 +8,12 @@ import { buildOptions } from '@/components/ui/options';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
+import { dismissToast, showToast } from '@/lib/feedback/toast';
 import { MAX_RECIPE_LINE_COUNT } from '@/lib/library/limits';
 import { formatAmount } from '@/lib/recipes/recipe-fields';
 import {
   BLANK_LINE,
+  isBlankLine,
   sumFormLines,
   type LineListName,
   type RecipeForm,
@@ -76,7 +78,27 @@ interface LineListProps {
 }
 
 function LineList({ form, listName, addLabel, isFull, children }: LineListProps): ReactNode {
-  const { fields, append, remove } = useFieldArray({ control: form.control, name: listName });
+  const { fields, append, insert, remove } = useFieldArray({
+    control: form.control,
+    name: listName,
+  });
+
+  function addLine(): void {
+    // An Undo after this could exceed `MAX_RECIPE_LINE_COUNT`.
+    dismissToast();
+    append(BLANK_LINE, { focusName: `${listName}.${fields.length}.ingredient` });
+  }
+
+  function removeLine(index: number): void {
+    const line = { ...form.getValues(`${listName}.${index}`) };
+    remove(index);
+    if (isBlankLine(line)) return;
+    showToast({
+      message: `Removed ${line.ingredient.trim() || 'the line'}`,
+      action: { label: 'Undo', onPress: () => insert(index, line, { shouldFocus: false }) },
+    });
+  }
+
   return (
     <ListGroup>
       {fields.map((field, index) => (
@@ -85,7 +107,7 @@ function LineList({ form, listName, addLabel, isFull, children }: LineListProps)
           form={form}
           listName={listName}
           index={index}
-          onRemove={() => remove(index)}
+          onRemove={() => removeLine(index)}
         />
       ))}
       <View style={[styles.row, styles.listFooter]}>
@@ -94,9 +116,7 @@ function LineList({ form, listName, addLabel, isFull, children }: LineListProps)
           icon="add"
           label={isFull ? `Up to ${MAX_RECIPE_LINE_COUNT} lines` : addLabel}
           disabled={isFull}
-          onPress={() =>
-            append(BLANK_LINE, { focusName: `${listName}.${fields.length}.ingredient` })
-          }
+          onPress={addLine}
         />
         {children}
       </View>

@@ -15,6 +15,8 @@ import type { LineListName, RecipeForm } from '@/lib/recipes/recipe-form';
 import { useRecentIngredients } from '@/lib/recipes/use-recipes';
 
 const AMOUNT_WIDTH = 64;
+/** With larger text, the name takes a line of its own. */
+const MAX_SINGLE_LINE_FONT_SCALE = 1.3;
 
 interface LineRowProps {
   form: RecipeForm;
@@ -62,6 +64,7 @@ export function LineRow({ form, listName, index, onRemove }: LineRowProps): Reac
           onSubmitEditing={() => form.setFocus(`${path}.amount`)}
           onFocus={() => setIsNameFocused(true)}
           onBlur={() => setIsNameFocused(false)}
+          style={fontScale > MAX_SINGLE_LINE_FONT_SCALE && styles.fullWidthName}
         />
         <View style={[styles.amountBox, !!errors?.amount && styles.invalidAmountBox]}>
           <LineInput
@@ -101,8 +104,19 @@ export function LineRow({ form, listName, index, onRemove }: LineRowProps): Reac
       </View>
       <View style={styles.details}>
         {!!errorMessage && (
-          <Text role="alert" variant="caption" color="error" style={styles.error}>
+          <Text
+            role="alert"
+            aria-live="polite"
+            variant="caption"
+            color="error"
+            style={styles.message}
+          >
             {errorMessage}
+          </Text>
+        )}
+        {unit === 'g' && baseUnit === 'pct' && (
+          <Text variant="caption" color="warning" style={styles.message}>
+            The base is in percent, so each gram here is weighed out as 1%.
           </Text>
         )}
         {isNameFocused && (
@@ -143,10 +157,13 @@ function LineInput({ form, name, style, ...props }: LineInputProps): ReactNode {
 const useStyles = createStylesHook((colors) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     paddingLeft: spacing.lg,
     paddingVertical: 6,
   },
+  fullWidthName: { minWidth: '100%', paddingRight: spacing.lg },
   amountBox: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -166,5 +183,5 @@ const useStyles = createStylesHook((colors) => ({
     gap: 2,
   },
   details: { paddingHorizontal: spacing.lg },
-  error: { paddingBottom: spacing.sm },
+  message: { paddingBottom: spacing.sm },
 }));

@@ -1,93 +1,49 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Banner } from '@/components/ui/banner';
 import { ListGroup, ListRow } from '@/components/ui/list';
-import { showToast } from '@/lib/feedback/toast';
-import type { RecipeTextAnalysis } from '@/lib/recipes/parse-recipe-text';
-import {
-  isBlankLine,
-  mergePastedRecipe,
-  type RecipeForm,
-  type RecipeFormValues,
-} from '@/lib/recipes/recipe-form';
-import { usePasteRecipe } from '@/lib/recipes/use-recipe-text';
-import { formatCount } from '@/lib/text/format-text';
+import { isBlankLine, type RecipeForm } from '@/lib/recipes/recipe-form';
+import { usePasteRecipe } from '@/lib/recipes/use-paste-recipe';
 
-/** The Paste button while `form` has no ingredients, and what to review after a paste. */
+import { PasteSummary } from './paste-summary';
+
+/** Fills `form` from the clipboard or from text in its Notes field, and says what to review. */
 export function PasteRecipe({ form }: { form: RecipeForm }): ReactNode {
-  const lineLists = useWatch({ control: form.control, name: ['baseLines', 'additiveLines'] });
-  const [analysis, setAnalysis] = useState<RecipeTextAnalysis | null>(null);
-
-  function undoPaste(previousValues: RecipeFormValues): void {
-    form.reset(previousValues, { keepDefaultValues: true });
-    setAnalysis(null);
-  }
-
-  const pasteMutation = usePasteRecipe((result) => {
-    const previousValues = form.getValues();
-    form.reset(mergePastedRecipe(previousValues, result.recipe), { keepDefaultValues: true });
-    setAnalysis(result);
-    showToast({
-      message: 'Pasted',
-      action: { label: 'Undo', onPress: () => undoPaste(previousValues) },
-    });
+  const [baseLines, additiveLines, notes] = useWatch({
+    control: form.control,
+    name: ['baseLines', 'additiveLines', 'notes'],
   });
+  const { analysis, isPending, pasteFrom } = usePasteRecipe(form);
+  const hasIngredients = ![...baseLines, ...additiveLines].every(isBlankLine);
+  const notesResembleList = notes.split('\n').filter((line) => /\d/.test(line)).length > 1;
 
   return (
     <>
-      {lineLists.flat().every(isBlankLine) && (
-        <ListGroup>
-          <ListRow
-            icon="clipboard-outline"
-            title="Paste a recipe"
-            subtitle="Copy it from a website, a spreadsheet or your notes, then tap here."
-            trailing={null}
-            disabled={pasteMutation.isPending}
-            onPress={() => pasteMutation.mutate()}
-          />
-        </ListGroup>
-      )}
-      {analysis && (
-        <PasteSummary
-          lineCount={analysis.recipe.lines.length}
-          doubtfulLines={analysis.doubtfulLines}
+      <ListGroup>
+        <ListRow
+          icon="clipboard-outline"
+          title="Paste a recipe"
+          subtitle={
+            hasIngredients
+              ? 'Replaces the ingredients below.'
+              : 'Copy it from a website, a spreadsheet or your notes, then tap here.'
+          }
+          trailing={null}
+          disabled={isPending}
+          onPress={() => pasteFrom('clipboard')}
         />
-      )}
+        {!hasIngredients && notesResembleList && (
+          <ListRow
+            icon="document-text-outline"
+            title="Use the recipe in Notes"
+            subtitle="Turns that text into ingredients."
+            trailing={null}
+            disabled={isPending}
+            onPress={() => pasteFrom('notes')}
+          />
+        )}
+      </ListGroup>
+      {analysis && <PasteSummary {...analysis} />}
     </>
-  );
-}
-
-function PasteSummary({
-  lineCount,
-  doubtfulLines,
-}: {
-  lineCount: number;
-  doubtfulLines: string[];
-}): ReactNode {
-  if (lineCount === 0) {
-    return (
-      <Banner
-        tone="warning"
-        message="No ingredients found. Each needs a name and an amount, like “Silica 30”. The text is kept below."
-      />
-    );
-  }
-  const summary = `Found ${formatCount(lineCount, 'ingredient')}.`;
-  const [firstLine, ...otherLines] = doubtfulLines;
-  if (firstLine === undefined) {
-    return (
-      <Banner
-        icon="checkmark-circle-outline"
-        message={`${summary} Check the recipe before you save.`}
-      />
-    );
-  }
-  const others = otherLines.length > 0 ? ` and ${formatCount(otherLines.length, 'more line')}` : '';
-  return (
-    <Banner
-      tone="warning"
-      message={`${summary} Check Notes for what wasn’t clear: “${firstLine.replace(/\s+/g, ' ')}”${others}.`}
-    />
   );
 }

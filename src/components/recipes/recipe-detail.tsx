@@ -15,7 +15,7 @@ import type { Recipe } from '@/lib/database/schema';
 import { getRecipeName } from '@/lib/domain/display-names';
 import type { LibraryReference } from '@/lib/library/choices';
 import { useCreateTestTile } from '@/lib/pieces/test-tiles/use-create-test-tile';
-import { useShareRecipe } from '@/lib/recipes/use-recipe-text';
+import { useShareRecipe } from '@/lib/recipes/use-share-recipe';
 import { formatCount } from '@/lib/text/format-text';
 
 import { IngredientTable } from './ingredient-table';

@@ -5,10 +5,8 @@ import { Controller, useForm } from 'react-hook-form';
 import { ConeRangeField } from '@/components/library/cone-range-field';
 import { useLibraryEditor } from '@/components/library/use-library-editor';
 import { MediaStrip } from '@/components/media/media-strip';
-import { Button } from '@/components/ui/button';
+import { EditorScreen } from '@/components/ui/editor-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { Screen, ScreenScrollView } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
 import type { Recipe } from '@/lib/database/schema';
 import { recipeFormSchema, toRecipeFormValues } from '@/lib/recipes/recipe-form';
 import { saveRecipe } from '@/lib/recipes/recipes';
@@ -31,41 +29,40 @@ export function RecipeEditor({ recipe }: { recipe: Recipe | null }): ReactNode {
   });
 
   return (
-    <Screen
-      header={<ScreenHeader title={recipe ? 'Edit Recipe' : 'New Recipe'} />}
-      footer={<Button label="Save" isLoading={editor.isSaving} onPress={editor.submitForm} />}
+    <EditorScreen
+      title={recipe ? 'Edit Recipe' : 'New Recipe'}
+      isSaveDisabled={editor.isSaving}
+      onSave={editor.submitForm}
     >
-      <ScreenScrollView>
-        <PasteRecipe form={form} />
-        <FormTextField
-          control={control}
-          name="name"
-          label="Name"
-          placeholder="What you call this glaze"
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-        <Controller
-          control={control}
-          name="coneRange"
-          render={({ field, fieldState }) => (
-            <ConeRangeField
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
-        <LineFields form={form} />
-        <FormTextField
-          control={control}
-          name="notes"
-          label="Notes"
-          placeholder="Source, specific gravity, how to apply it"
-          multiline
-        />
-        <MediaStrip owner={editor.owner} />
-      </ScreenScrollView>
-    </Screen>
+      <PasteRecipe form={form} />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="What you call this glaze"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <Controller
+        control={control}
+        name="coneRange"
+        render={({ field, fieldState }) => (
+          <ConeRangeField
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <LineFields form={form} />
+      <FormTextField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="Source, specific gravity, how to apply it"
+        multiline
+      />
+      <MediaStrip owner={editor.owner} />
+    </EditorScreen>
   );
 }

@@ -64,5 +64,5 @@ export function compareCones(first: Cone, second: Cone): number {
 
 /** Returns "6 · 2232 °F". */
 export function formatConeWithTemperature(cone: Cone, unit: TemperatureUnit): string {
-  return `${cone} · ${CONE_TEMPERATURES[cone][unit]} ${TEMPERATURE_SYMBOLS[unit]}`;
+  return `${cone} · ${CONE_TEMPERATURES[cone][unit]}\u00a0${TEMPERATURE_SYMBOLS[unit]}`;
 }

@@ -1,4 +1,9 @@
-import { BLANK_RECIPE, buildAdditive, buildBaseLine } from '@tests/support/test-library';
+import {
+  BASE_LINES,
+  BLANK_RECIPE,
+  buildAdditive,
+  buildBaseLine,
+} from '@tests/support/test-library';
 
 import { BLANK_LINE, mergePastedRecipe, recipeFormSchema, toRecipeFormValues } from './recipe-form';
 
@@ -56,6 +61,12 @@ describe('recipeFormSchema', () => {
 });
 
 describe('mergePastedRecipe', () => {
+  it('keeps the ingredients if the pasted text has none', () => {
+    const typedValues = toRecipeFormValues({ ...BLANK_RECIPE, lines: BASE_LINES });
+
+    expect(mergePastedRecipe(typedValues, BLANK_RECIPE)).toEqual(typedValues);
+  });
+
   it('keeps typed values and moves the pasted ones that differ to the notes', () => {
     const typedValues = toRecipeFormValues({
       ...BLANK_RECIPE,

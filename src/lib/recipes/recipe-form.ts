@@ -108,7 +108,10 @@ function toLineFormValues({ ingredient, amount, unit }: RecipeLine): LineFormVal
   return { ingredient, amount: formatAmountDigits(amount, unit), unit };
 }
 
-/** Fills a form that has no ingredients yet. A pasted value that a typed one overrides becomes a note. */
+/**
+ * Replaces the ingredients of `values` with those of `recipe`, if it has any. A pasted name or cone
+ * range that a typed one overrides becomes a note.
+ */
 export function mergePastedRecipe(
   values: RecipeFormValues,
   recipe: RecipeFields,
@@ -122,5 +125,6 @@ export function mergePastedRecipe(
     formatConeRange(recipe) !== formatConeRange(coneRange) && formatConeRange(recipe),
     pasted.notes,
   ];
-  return { ...pasted, name, coneRange, notes: notes.filter(Boolean).join('\n') };
+  const ingredientSource = recipe.lines.length > 0 ? pasted : values;
+  return { ...ingredientSource, name, coneRange, notes: notes.filter(Boolean).join('\n') };
 }
