@@ -1,6 +1,7 @@
 import { getStringAsync } from 'expo-clipboard';
-import { screen, within } from 'expo-router/testing-library';
+import { screen, userEvent, within } from 'expo-router/testing-library';
 
+import { countUsingPieces } from '@/lib/library/usage';
 import { parseRecipeText } from '@/lib/recipes/parse-recipe-text';
 import { listRecipes } from '@/lib/recipes/recipes';
 import { fillField, pressButton, pressControl, typeText } from '@tests/support/interactions';
@@ -55,6 +56,17 @@ describe('recipe screen', () => {
 
     const result = await screen.findByRole('button', { name: /Leach test/ });
     expect(await within(result).findByTestId(/^thumbnail-/)).toBeOnTheScreen();
+  });
+
+  it('creates one test tile on a double tap', async () => {
+    const { id } = await openLeachRecipe();
+    const button = await screen.findByRole('button', { name: 'New test tile' });
+
+    await userEvent.press(button);
+    await userEvent.press(button);
+
+    await screen.findByText('Decoration layers');
+    expect(await countUsingPieces(app.database, { kind: 'recipe', id })).toBe(1);
   });
 
   it('shares text that pastes back', async () => {
