@@ -28,6 +28,21 @@ describe('pickMedia', () => {
     expect(await nativeMediaPicker.pickMedia(OPTIONS)).toEqual([{ ...expected, uri }]);
   });
 
+  it('refuses an asset of unknown type, whose URI is the original file', async () => {
+    const assets = [{ type: null, uri: 'content://documents/42' }];
+    launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
+
+    await expect(nativeMediaPicker.pickMedia(OPTIONS)).rejects.toThrow('has type null');
+  });
+
+  it('names the connection as a cause of a failed pick', async () => {
+    launchImageLibraryAsync.mockRejectedValue(new Error('download failed'));
+
+    await expect(nativeMediaPicker.pickMedia(OPTIONS)).rejects.toMatchObject({
+      userMessage: expect.stringContaining('connection'),
+    });
+  });
+
   it('returns [] if the user cancels', async () => {
     launchImageLibraryAsync.mockResolvedValue(CANCELED_RESULT);
 
