@@ -13,6 +13,7 @@ export interface MediaBatch {
 export async function addMediaBatch(
   notebook: MediaWriter,
   { target, sources }: MediaBatch,
+  onMediaAdded?: () => void,
 ): Promise<void> {
   const errors: unknown[] = [];
   let { owner } = target;
@@ -21,6 +22,7 @@ export async function addMediaBatch(
       await addMedia(notebook, { ...target, owner }, source);
       // The row exists now. If Discard deletes it, the remaining sources must not insert it again.
       owner = { ...owner, isNew: false };
+      onMediaAdded?.();
     } catch (error) {
       errors.push(error);
     }

@@ -43,8 +43,13 @@ async function prepareVideo(encoder: MediaEncoder, source: VideoSource): Promise
   return {
     ...source,
     ...(await measureVideo(encoder, source.uri)),
-    extension: /\.mov$/i.test(source.uri) ? 'mov' : 'mp4',
+    extension: getVideoExtension(source.uri),
   };
+}
+
+/** The iOS player selects the container format by the extension. */
+export function getVideoExtension(uri: string): 'mov' | 'mp4' {
+  return /\.mov$/i.test(uri) ? 'mov' : 'mp4';
 }
 
 function validateDuration(durationS: number | null): void {

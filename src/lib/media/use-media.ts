@@ -7,8 +7,9 @@ import { useNotebookMutation, type NotebookMutation } from '@/lib/notebook/use-n
 import { useNotebookQuery } from '@/lib/notebook/use-notebook-query';
 import { useServices } from '@/lib/services/services-context';
 
-import { addMediaBatch, type MediaBatch } from './add-media-batch';
+import type { MediaBatch } from './add-media-batch';
 import { deleteMedia } from './delete-media';
+import { addMediaDurably } from './incoming-media';
 import { listOwnerMedia } from './list-media';
 import { getMediaPath } from './media-paths';
 import { findFileUri, getThumbnailUri, type MediaFile } from './thumbnails';
@@ -44,7 +45,7 @@ export function useMediaFileUri(fileName: string): string | null | undefined {
 }
 
 export function useAddMedia(): NotebookMutation<MediaBatch> {
-  return useNotebookMutation(addMediaBatch);
+  return useNotebookMutation(addMediaDurably);
 }
 
 export function useDeleteMedia(onDeleted: () => void): NotebookMutation<string> {

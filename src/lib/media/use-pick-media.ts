@@ -1,12 +1,17 @@
-import { useNotebookMutation, type NotebookMutation } from '@/lib/notebook/use-notebook-mutation';
+import { useQueryClient } from '@tanstack/react-query';
 
-import { addMediaBatch } from './add-media-batch';
+import { useNotebookMutation, type NotebookMutation } from '@/lib/notebook/use-notebook-mutation';
+import { invalidateNotebookQueries } from '@/lib/notebook/use-notebook-query';
+
+import { addMediaDurably } from './incoming-media';
 import type { MediaTarget } from './media-target';
 import { pickMediaBatch } from './pick-media';
 
-/** Opens the photo picker and adds the selection to `target`. */
+/** Opens the photo picker and adds the selection to `target`. Each item appears as it is added. */
 export function usePickMedia(target: MediaTarget, allowsVideos: boolean): NotebookMutation {
-  return useNotebookMutation(async (notebook) =>
-    addMediaBatch(notebook, await pickMediaBatch(notebook.mediaPicker, target, allowsVideos)),
-  );
+  const queryClient = useQueryClient();
+  return useNotebookMutation(async (notebook) => {
+    const batch = await pickMediaBatch(notebook.mediaPicker, target, allowsVideos);
+    await addMediaDurably(notebook, batch, () => void invalidateNotebookQueries(queryClient));
+  });
 }
