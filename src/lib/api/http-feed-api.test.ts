@@ -58,12 +58,16 @@ describe.each([
   });
 });
 
-describe('timeoutMs', () => {
+describe('the request timeout', () => {
   it.each([
-    ['headers', () => undefined],
-    ['body', (_request, response) => response.writeHead(200).write('{')],
-  ])('ends the wait for the response %s', async (_part, handleRequest) => {
-    const api = await connectApi(handleRequest, { timeoutMs: 100 });
+    ['headers', (_response, expireTimeout) => expireTimeout()],
+    ['body', (response, expireTimeout) => response.writeHead(200).write('{', expireTimeout)],
+  ])('ends the wait for the response %s', async (_part, stallResponse) => {
+    const controller = new AbortController();
+    jest.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(controller.signal);
+    const api = await connectApi((_request, response) =>
+      stallResponse(response, () => controller.abort()),
+    );
 
     await expect(api.listPosts()).rejects.toMatchObject({ code: 'no_response' });
   });

@@ -12,15 +12,14 @@ import {
 import { openPostSocket } from './post-socket';
 import type { paths } from './schema.generated';
 
-const DEFAULT_TIMEOUT_MS = 20_000;
+/** Applies to every request except uploads, which `uploadFile` times out. */
+const REQUEST_TIMEOUT_MS = 20_000;
 
 export interface HttpFeedApiOptions {
   /** The server's origin, without a trailing slash. */
   baseUrl: string;
   credentials: Credentials | null;
   uploadFile: UploadFile;
-  /** Applies to every request except uploads, which `uploadFile` times out. */
-  timeoutMs?: number;
 }
 
 export class HttpFeedApi implements FeedApi {
@@ -28,12 +27,12 @@ export class HttpFeedApi implements FeedApi {
   private readonly client: Client<paths>;
 
   constructor(private readonly options: HttpFeedApiOptions) {
-    const { baseUrl, credentials, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
+    const { baseUrl, credentials } = options;
     this.headers = credentials ? { Authorization: `Bearer ${credentials.token}` } : {};
     this.client = createClient<paths>({
       baseUrl,
       headers: this.headers,
-      fetch: (request) => fetch(request, { signal: AbortSignal.timeout(timeoutMs) }),
+      fetch: (request) => fetch(request, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) }),
     });
   }
 
