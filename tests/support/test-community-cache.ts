@@ -1,4 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
+import dayjs from 'dayjs';
 
 import { buildPagedQuery } from '@/lib/feed/paged-queries';
 import { FEED_KEY } from '@/lib/feed/query-keys';
@@ -10,7 +11,9 @@ export async function createCachedFeed({ postCount = 1, pageCount = 1 } = {}) {
   const server = new FakeFeedServer();
   const author = server.addMember();
   const viewer = server.addMember();
-  const posts = Array.from({ length: postCount }, () => server.addPost(author)).reverse();
+  const posts = Array.from({ length: postCount }, (_, index) =>
+    server.addPost(author, { createdAt: dayjs('2020-01-01').add(index, 'minute').toISOString() }),
+  ).reverse();
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   const api = server.createFeedApi({ token: viewer.token, onUnauthorized: jest.fn() });
   const session = { api, queryClient };

@@ -1,4 +1,4 @@
-// Refusals that the real server produces only during an outage. tests/contract covers the rest.
+// Cases that need an outage or over 100 posts on the real server. tests/contract covers the rest.
 import { EventEmitter } from 'node:events';
 
 import { io } from 'socket.io-client';
@@ -10,16 +10,27 @@ jest.useFakeTimers();
 
 let socket, closeSocket;
 
+beforeEach(() => {
+  const members = { active: false, onAny: jest.fn(), connect: jest.fn(), disconnect: jest.fn() };
+  socket = Object.assign(new EventEmitter(), members);
+  io.mockReturnValue(socket);
+  closeSocket = openPostSocket(
+    'https://api.example.com',
+    { token: 'session-token', onUnauthorized: jest.fn() },
+    { onConnect: jest.fn(), onEvent: jest.fn() },
+  );
+});
+
+describe('openPostSocket', () => {
+  it('connects again when the server disconnects it', () => {
+    socket.emit('disconnect', 'io server disconnect');
+
+    expect(socket.connect).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('openPostSocket after a service_unavailable refusal', () => {
   beforeEach(() => {
-    const members = { active: false, onAny: jest.fn(), connect: jest.fn(), disconnect: jest.fn() };
-    socket = Object.assign(new EventEmitter(), members);
-    io.mockReturnValue(socket);
-    closeSocket = openPostSocket(
-      'https://api.example.com',
-      { token: 'session-token', onUnauthorized: jest.fn() },
-      { onConnect: jest.fn(), onEvent: jest.fn() },
-    );
     socket.emit('connect_error', new Error('service_unavailable'));
   });
 

@@ -1,7 +1,9 @@
+import { ApiError } from '@/lib/api/api-error';
 import { createCachedFeed } from '@tests/support/test-community-cache';
 
 import { CONNECTION_TIMEOUT_MS, REFRESH_DELAY_MS, retainLiveUpdates } from './live-updates';
 import { findCachedPost } from './post-cache';
+import { FEED_KEY } from './query-keys';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -43,6 +45,35 @@ describe('retainLiveUpdates', () => {
     await jest.advanceTimersByTimeAsync(CONNECTION_TIMEOUT_MS);
 
     expect(findCachedPost(queryClient, posts[0].id)).toMatchObject({ likeCount: 1 });
+  });
+
+  it('requests no further page after it is released', async () => {
+    const { network, session } = await createCachedFeed({ postCount: 60, pageCount: 3 });
+    const releaseResponse = network.holdNextResponse('listPosts');
+    const release = retainLiveUpdates(session);
+    await jest.advanceTimersByTimeAsync(0);
+    const callCount = network.calls.length;
+
+    release();
+    releaseResponse();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(network.calls).toHaveLength(callCount);
+  });
+
+  it('ignores the failure of a request from an earlier connection', async () => {
+    const { network, session, queryClient } = await createCachedFeed();
+    const releaseResponse = network.holdNextResponse('listPosts');
+    retainLiveUpdates(session);
+    await jest.advanceTimersByTimeAsync(0);
+    network.setOnline(false);
+    network.setOnline(true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    releaseResponse(new ApiError('no_response', 'the request timed out'));
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(queryClient.getQueryState(FEED_KEY)).toMatchObject({ status: 'success' });
   });
 
   it('keeps the socket open while another screen retains it', async () => {

@@ -3,7 +3,8 @@ import type { PostEvent, PostEventName } from '@/lib/api/api-types';
 
 import { addNewPostIds, findCachedPost, removeCachedPost, setFeedError } from './post-cache';
 import { COMMENTS_KEY, FILTERED_POSTS_KEY, POST_DETAILS_KEY, SAVED_POSTS_KEY } from './query-keys';
-import { refreshPost, synchronizeFeed, type FeedSession } from './refresh-posts';
+import { refreshPost, type FeedSession } from './refresh-posts';
+import { synchronizeFeed } from './synchronize-feed';
 
 /** The changes to a post within this interval cause one request. */
 export const REFRESH_DELAY_MS = 500;
@@ -22,6 +23,7 @@ const KEYS_REFETCHED_ON_CONNECT = [
 function startLiveUpdates(session: FeedSession): () => void {
   const { api, queryClient } = session;
   const timeoutByPostId = new Map<string, ReturnType<typeof setTimeout>>();
+  let synchronizationController: AbortController | undefined;
 
   function scheduleRefresh(postId: string): void {
     if (timeoutByPostId.has(postId) || !findCachedPost(queryClient, postId)) return;
@@ -43,9 +45,18 @@ function startLiveUpdates(session: FeedSession): () => void {
     }
   }
 
+  function restartSynchronization(): void {
+    synchronizationController?.abort();
+    synchronizationController = new AbortController();
+    const { signal } = synchronizationController;
+    synchronizeFeed(session, signal).catch((error: Error) => {
+      if (!signal.aborted) setFeedError(queryClient, error);
+    });
+  }
+
   function fetchMissedChanges(): void {
     clearTimeout(connectionTimeout);
-    synchronizeFeed(session).catch((error: Error) => setFeedError(queryClient, error));
+    restartSynchronization();
     for (const queryKey of KEYS_REFETCHED_ON_CONNECT) {
       void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
     }
@@ -55,6 +66,7 @@ function startLiveUpdates(session: FeedSession): () => void {
   const closeSocket = api.subscribeToPosts({ onEvent: applyEvent, onConnect: fetchMissedChanges });
   return () => {
     closeSocket();
+    synchronizationController?.abort();
     clearTimeout(connectionTimeout);
     for (const timeout of timeoutByPostId.values()) clearTimeout(timeout);
   };
