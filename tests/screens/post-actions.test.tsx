@@ -1,7 +1,8 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { pressButton, pressControl } from '@tests/support/interactions';
 import { renderApp } from '@tests/support/render-app';
+import { addDeviceAccount } from '@tests/support/test-accounts';
 import { createFeedTestApp, TEST_PROCESS } from '@tests/support/test-community-feed';
 
 describe('saving', () => {
@@ -96,6 +97,22 @@ describe('the post menu', () => {
     await pressButton('Undo');
 
     expect(await screen.findByText('Serving bowl')).toBeOnTheScreen();
+  });
+
+  it('offers no Undo for a block that is confirmed after an account switch', async () => {
+    const { app, network } = await createFeedTestApp();
+    await addDeviceAccount(app, 'Ines');
+    const releaseResponse = network.holdNextResponse('blockAccount');
+    await renderApp(app, '/feed');
+    await pressButton('Post options');
+    await pressButton('Block Theo');
+    await pressControl('tab', 'Account');
+    await pressButton('Switch to Mara');
+    await screen.findByText('Signed in as Mara');
+
+    await act(async () => releaseResponse());
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
   });
 
   it('does not offer to delete another member’s post', async () => {

@@ -2,7 +2,6 @@ import { showActionMenu, type MenuAction } from '@/components/ui/action-menu';
 import type { Session } from '@/lib/accounts/session';
 import type { Profile } from '@/lib/api/api-types';
 import { blockAuthor, unblockAuthor } from '@/lib/feed/post-actions';
-import { showToast } from '@/lib/feedback/toast';
 import { REPORT_REASONS } from '@/lib/moderation/report-reasons';
 
 /** Returns the menu action that asks for a reason and passes it to `sendReport`. */
@@ -13,7 +12,7 @@ export function buildReportAction(
 ): MenuAction {
   async function submitReport(reason: string): Promise<void> {
     await sendReport(reason);
-    showToast({ message: 'Report sent. A moderator will take a look.' });
+    session.showToast({ message: 'Report sent. A moderator will take a look.' });
   }
 
   return {
@@ -38,7 +37,7 @@ export function buildBlockAction(
   async function submitBlock(): Promise<void> {
     await blockAuthor(session, author.id);
     onBlocked?.();
-    showToast({
+    session.showToast({
       message: `${author.displayName} is blocked`,
       action: {
         label: 'Undo',

@@ -5,7 +5,6 @@ import type { Post } from '@/lib/api/api-types';
 import { deletePost } from '@/lib/feed/post-actions';
 import { getPostTitle } from '@/lib/feed/post-text';
 import { useAddPostToIdeas } from '@/lib/feed/use-add-post-to-ideas';
-import { showToast } from '@/lib/feedback/toast';
 
 import { buildBlockAction, buildReportAction } from './safety-actions';
 
@@ -18,7 +17,7 @@ export function usePostMenu(post: Post, onRemoved?: () => void): () => void {
   async function submitDeletion(): Promise<void> {
     await deletePost(session, post.id);
     onRemoved?.();
-    showToast({ message: 'Post deleted' });
+    session.showToast({ message: 'Post deleted' });
   }
 
   function confirmDeletion(): void {

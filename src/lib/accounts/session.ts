@@ -3,7 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { getApiErrorMessage } from '@/lib/api/api-error';
 import type { Account } from '@/lib/api/api-types';
 import type { Credentials, FeedApi } from '@/lib/api/feed-api';
-import { showToast } from '@/lib/feedback/toast';
+import { showToast, type Toast } from '@/lib/feedback/toast';
 import { PostQueue } from '@/lib/post-queue/post-queue';
 import { QueueStorage, type QueueStorageServices } from '@/lib/post-queue/queue-storage';
 import type { CommunityServices } from '@/lib/services/community-services';
@@ -23,7 +23,9 @@ export interface Session {
   /** Pass it to each query and mutation hook. The client in context belongs to the notebook. */
   queryClient: QueryClient;
   postQueue: PostQueue;
-  /** Shows `error` as a toast, unless the session is closed. */
+  /** Does nothing once the session is closed: the toast's Undo would act as this account. */
+  showToast: (toast: Toast) => void;
+  /** Shows `error` with `showToast`. */
   showError: (error: Error) => void;
   /** Stops all background work. The stored cache and queue remain. */
   close: () => Promise<void>;
@@ -54,15 +56,18 @@ export async function openSession(
   const stopQueryPersistence = await startQueryPersistence(queryClient, account.id);
   let isClosed = false;
 
+  function showSessionToast(toast: Toast): void {
+    if (!isClosed) showToast(toast);
+  }
+
   return {
     id: services.generateId(),
     account,
     api,
     queryClient,
     postQueue,
-    showError: (error) => {
-      if (!isClosed) showToast({ message: getApiErrorMessage(error), isError: true });
-    },
+    showToast: showSessionToast,
+    showError: (error) => showSessionToast({ message: getApiErrorMessage(error), isError: true }),
     close: async () => {
       isClosed = true;
       stopQueryPersistence();

@@ -2,7 +2,6 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useSession } from '@/lib/accounts/session-context';
 import type { Profile } from '@/lib/api/api-types';
-import { showToast } from '@/lib/feedback/toast';
 
 import { buildPagedQuery } from './paged-queries';
 import { blockAuthor, unblockAuthor } from './post-actions';
@@ -21,7 +20,7 @@ export function useUnblockAccount(profile: Profile): UseMutationResult<void, Err
   const session = useSession();
 
   function showUndoToast(): void {
-    showToast({
+    session.showToast({
       message: `${profile.displayName} is unblocked`,
       action: {
         label: 'Undo',

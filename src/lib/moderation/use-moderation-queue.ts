@@ -5,7 +5,6 @@ import { hasErrorCode } from '@/lib/api/api-error';
 import type { ModerationItem } from '@/lib/api/api-types';
 import { buildPagedQuery } from '@/lib/feed/paged-queries';
 import { usePagedList, type PagedList } from '@/lib/feed/use-paged-list';
-import { showToast } from '@/lib/feedback/toast';
 
 import {
   MODERATION_QUEUE_KEY,
@@ -36,8 +35,8 @@ export function useModerationQueue(): ModerationQueue {
   const mutation = useMutation(
     {
       mutationFn: (resolution: Resolution) => resolveReportedItem(session, resolution),
-      onSuccess: (_result, { action }) => showToast({ message: SUCCESS_MESSAGES[action] }),
-      onError: (error) => session.showError(error),
+      onSuccess: (_result, { action }) => session.showToast({ message: SUCCESS_MESSAGES[action] }),
+      onError: session.showError,
       // Its author or another moderator may have removed an item.
       onSettled: () => void queryClient.invalidateQueries({ queryKey: MODERATION_QUEUE_KEY }),
     },
