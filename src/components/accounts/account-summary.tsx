@@ -13,19 +13,23 @@ import { getAccountStatus, getActiveAccount } from '@/lib/accounts/account-statu
 import { Avatar } from './avatar';
 import { SignedOutCard } from './signed-out-card';
 
+// In the title font, a longer name can break inside a word on a narrow screen.
+const MAX_TITLE_NAME_LENGTH = 16;
+
 /** The top of the Account tab: who is signed in, and the next step for them. */
 export function AccountSummary(): ReactNode {
   const state = useAccountState();
   const status = getAccountStatus(state);
   const account = getActiveAccount(state);
   if (!account) return status === 'loading' ? null : <SignedOutCard />;
+  const isNameLong = account.displayName.length > MAX_TITLE_NAME_LENGTH;
 
   return (
     <Card style={styles.card}>
       <View style={styles.profile}>
         <Avatar profile={account} size={64} />
         <View style={styles.text}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={isNameLong ? 'heading' : 'title'}>
             {account.displayName}
           </Text>
           <Text variant="caption" color="textSecondary">
