@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
 import { pressButton, pressControl, typeText } from '@tests/support/interactions';
@@ -182,5 +183,26 @@ describe('a suspended account', () => {
     await renderApp(app, '/feed');
 
     expect(await screen.findByText('This account is suspended')).toBeOnTheScreen();
+  });
+
+  it('opens the Account tab from the Feed', async () => {
+    await renderApp(app, '/feed');
+
+    await pressButton('Go to Account');
+
+    expect(screen).toHavePathname('/account');
+  });
+
+  it('closes the pushed screens to open the Account tab', async () => {
+    await createTestPiece(app.database, { title: 'Test mug' });
+    await renderApp(app);
+    await pressButton(/^Test mug/);
+    await pressButton('More actions');
+    await pressButton('Share to Feed');
+
+    await pressButton('Go to Account');
+
+    expect(screen).toHavePathname('/account');
+    expect(router.canDismiss()).toBe(false);
   });
 });

@@ -7,6 +7,7 @@ import { LoadingState } from '@/components/ui/query-states';
 import { Screen } from '@/components/ui/screen';
 import { useAccountState } from '@/lib/accounts/account-context';
 import { getAccountStatus, type AccountStatus } from '@/lib/accounts/account-status';
+import { openAccountTab } from '@/lib/accounts/open-account-tab';
 import { SessionContext } from '@/lib/accounts/session-context';
 
 import { SignInPrompt } from './sign-in-prompt';
@@ -58,11 +59,7 @@ function StatusExplanation({ status }: { status: Exclude<AccountStatus, 'member'
           title="This account is suspended"
           message="A moderator suspended it, so it can’t browse or post. Your notebook isn’t affected."
         >
-          <Button
-            variant="tonal"
-            label="Go to Account"
-            onPress={() => router.navigate('/account')}
-          />
+          <Button variant="tonal" label="Go to Account" onPress={openAccountTab} />
           <Button
             variant="text"
             label="Guidelines and contact"

@@ -8,6 +8,7 @@ import {
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useAccountState } from '@/lib/accounts/account-context';
+import { openAccountTab } from '@/lib/accounts/open-account-tab';
 import { useExpiryMessage } from '@/lib/accounts/use-expiry-message';
 
 const POTS: IllustratedPot[] = [
@@ -31,7 +32,7 @@ export function SignInPrompt(): ReactNode {
     >
       <Button label="Sign in" onPress={() => router.navigate('/sign-in')} />
       {accounts.length > 0 && (
-        <Button variant="text" label="Switch account" onPress={() => router.navigate('/account')} />
+        <Button variant="text" label="Switch account" onPress={openAccountTab} />
       )}
     </EmptyState>
   );
