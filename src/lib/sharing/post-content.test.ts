@@ -68,6 +68,16 @@ describe('buildPostContent', () => {
     expect(await buildContent(piece)).toMatchObject({ process: null });
   });
 
+  it('omits the placeholder name of an unnamed recipe', async () => {
+    const piece = await createTestPiece(database);
+    const recipe = await createTestRecipe(database, { name: null, notes: 'Private' });
+    await createTestLayer(database, piece.id, { recipeId: recipe.id, type: 'glaze' });
+
+    expect(await buildContent(piece)).toMatchObject({
+      process: { layers: [{ material: null, type: 'glaze' }] },
+    });
+  });
+
   it.each([
     [{ form: 'Mug' }, 'Mug'],
     [{}, ''],

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { ProcessDetails } from '@/lib/api/api-types';
+import { getMaterialName, getRecipeName } from '@/lib/domain/display-names';
 import type { PieceDetail } from '@/lib/pieces/detail/piece-detail';
 import type { PostContent } from '@/lib/post-queue/queued-post';
 
@@ -9,6 +10,12 @@ export const MAX_POST_PHOTO_COUNT = 10;
 const MAX_CAPTION_LENGTH = 2000;
 const MAX_DETAIL_LENGTH = 300;
 const MAX_LAYER_COUNT = 50;
+
+/** What the notebook displays for a material or a recipe that has no name. */
+const PLACEHOLDER_NAMES = [
+  getMaterialName({ brand: null, product: null }),
+  getRecipeName({ name: null }),
+];
 
 export const shareFormSchema = z.object({
   /** In the order in which the post shows them. */
@@ -34,8 +41,12 @@ function truncateDetail(text: string | null): string | null {
   return text && [...text].slice(0, MAX_DETAIL_LENGTH).join('');
 }
 
+function getPublicName(name: string | null): string | null {
+  return name && PLACEHOLDER_NAMES.includes(name) ? null : truncateDetail(name);
+}
+
 /**
- * Returns the public account of how a piece was made, or null if nothing is recorded. It copies each
+ * Returns the public record of how a piece was made, or null if nothing is recorded. It copies each
  * field by name, so notes and any field that the notebook gains later stay private.
  */
 export function buildProcessDetails({
@@ -43,10 +54,11 @@ export function buildProcessDetails({
   stages,
   layers,
 }: PieceDetail): ProcessDetails | null {
+  const clayBody = getPublicName(clayName);
   const { cone, atmosphere } = stages.glazed;
   const publicLayers = layers
     .map(({ materialName, type, method, coats, location }) => ({
-      material: truncateDetail(materialName),
+      material: getPublicName(materialName),
       type,
       method,
       coats,
@@ -54,8 +66,8 @@ export function buildProcessDetails({
     }))
     .filter((layer) => Object.values(layer).some((value) => value !== null))
     .slice(0, MAX_LAYER_COUNT);
-  if (!clayName && !cone && !atmosphere && publicLayers.length === 0) return null;
-  return { clayBody: truncateDetail(clayName), cone, atmosphere, layers: publicLayers };
+  if (!clayBody && !cone && !atmosphere && publicLayers.length === 0) return null;
+  return { clayBody, cone, atmosphere, layers: publicLayers };
 }
 
 /** Returns all the text that sharing makes public. The preview and the request both use it. */
