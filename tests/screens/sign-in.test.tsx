@@ -1,9 +1,11 @@
 import { getStringAsync } from 'expo-clipboard';
 import { act, screen } from 'expo-router/testing-library';
 
+import { setAppState } from '@tests/support/app-state';
 import { pressButton, pressControl, typeText } from '@tests/support/interactions';
 import { advanceTime, createTestApp, renderApp, restartApp } from '@tests/support/render-app';
 import { addDeviceAccount, listServerPosts, storeQueuedPost } from '@tests/support/test-accounts';
+import { createTestMedia } from '@tests/support/test-media';
 import { createTestPiece } from '@tests/support/test-records';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
@@ -199,5 +201,41 @@ describe('after a 401 with an unsent post', () => {
 
     expect(await screen.findByText('Signed in as Ines')).toBeOnTheScreen();
     expect(await listServerPosts(otherMember)).toEqual([]);
+  });
+});
+
+describe('after a 401 with typed text', () => {
+  let mara;
+
+  beforeEach(async () => {
+    mara = await addDeviceAccount(app, 'Mara');
+  });
+
+  async function revokeSessionAndSignIn() {
+    app.feedServer.revokeSessions(mara.account.id);
+    await setAppState('active');
+    await pressButton('Sign in');
+    await completeSignIn(mara.account.email);
+  }
+
+  it('keeps a caption', async () => {
+    const piece = await createTestPiece(app.database);
+    await createTestMedia(app, piece.id);
+    await renderApp(app, `/pieces/${piece.id}/share`);
+    await typeText('Caption', 'Thin rim');
+
+    await revokeSessionAndSignIn();
+
+    expect(await screen.findByLabelText('Caption')).toHaveDisplayValue('Thin rim');
+  });
+
+  it('keeps a comment', async () => {
+    const post = app.feedServer.addPost(mara);
+    await renderApp(app, `/posts/${post.id}`);
+    await typeText('Add a comment', 'Lovely rim');
+
+    await revokeSessionAndSignIn();
+
+    expect(await screen.findByLabelText('Add a comment')).toHaveDisplayValue('Lovely rim');
   });
 });

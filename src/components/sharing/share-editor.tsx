@@ -1,7 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useFormState, type UseFormReturn } from 'react-hook-form';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -9,41 +7,32 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { ListGroup } from '@/components/ui/list';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { useIsOnline } from '@/lib/accounts/use-connectivity';
-import { buildProcessDetails, shareFormSchema } from '@/lib/sharing/post-content';
+import { buildProcessDetails, type ShareForm } from '@/lib/sharing/post-content';
 import type { ShareablePiece } from '@/lib/sharing/shareable-piece';
 import { useSharePiece } from '@/lib/sharing/use-sharing';
 
 import { PhotoSelector } from './photo-selector';
 import { SharePreview } from './share-preview';
 
+interface ShareEditorProps {
+  header: ReactNode;
+  piece: ShareablePiece;
+  form: UseFormReturn<ShareForm>;
+  onQueued: () => void;
+}
+
 export function ShareEditor({
   header,
   piece,
-}: {
-  header: ReactNode;
-  piece: ShareablePiece;
-}): ReactNode {
+  form: { control, handleSubmit },
+  onQueued,
+}: ShareEditorProps): ReactNode {
   const isOnline = useIsOnline();
   const sharePiece = useSharePiece(piece);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(shareFormSchema),
-    mode: 'onChange',
-    defaultValues: {
-      photoIds: piece.photos.slice(0, 1).map(({ id }) => id),
-      caption: '',
-      includesProcess: true,
-    },
-  });
-  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+  const { errors } = useFormState({ control });
 
-  function openFeed(): void {
-    disableDiscardGuard();
-    router.dismissTo('/feed');
-  }
-
-  const submitForm = handleSubmit((form) => sharePiece.mutate(form, { onSuccess: openFeed }));
+  const submitForm = handleSubmit((values) => sharePiece.mutate(values, { onSuccess: onQueued }));
 
   return (
     <Screen
@@ -51,7 +40,7 @@ export function ShareEditor({
       footer={
         <Button
           label="Post"
-          disabled={!!formState.errors.photoIds}
+          disabled={!!errors.photoIds}
           isLoading={sharePiece.isPending || sharePiece.isSuccess}
           onPress={() => void submitForm()}
         />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { SessionGate } from '@/components/accounts/session-gate';
 import { NoPhotosToShare } from '@/components/sharing/no-photos-to-share';
-import { ShareEditor } from '@/components/sharing/share-editor';
+import { ShareScreen } from '@/components/sharing/share-screen';
 import { RecordLoader } from '@/components/ui/query-states';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -14,18 +14,18 @@ export default function SharePieceRoute(): ReactNode {
   const query = useShareablePiece(id);
   const header = <ScreenHeader title="Share to Feed" />;
   return (
-    <SessionGate header={header}>
-      <RecordLoader query={query} noun="piece">
-        {(shareablePiece) =>
-          shareablePiece.photos.length > 0 ? (
-            <ShareEditor header={header} piece={shareablePiece} />
-          ) : (
-            <Screen header={header}>
+    <RecordLoader query={query} noun="piece">
+      {(shareablePiece) =>
+        shareablePiece.photos.length > 0 ? (
+          <ShareScreen header={header} piece={shareablePiece} />
+        ) : (
+          <Screen header={header}>
+            <SessionGate>
               <NoPhotosToShare piece={shareablePiece.piece} />
-            </Screen>
-          )
-        }
-      </RecordLoader>
-    </SessionGate>
+            </SessionGate>
+          </Screen>
+        )
+      }
+    </RecordLoader>
   );
 }

@@ -1,6 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode, Ref } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
 
 import { useInputStyles } from '@/components/ui/field';
@@ -9,22 +8,20 @@ import { Text } from '@/components/ui/text';
 import { MIN_TOUCH_SIZE, spacing, useColors } from '@/components/ui/theme';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { getApiErrorMessage } from '@/lib/api/api-error';
-import { commentFormSchema } from '@/lib/feed/comment-form';
+import type { CommentForm } from '@/lib/feed/use-comment-form';
 
 interface CommentComposerProps {
+  form: CommentForm;
   onSend: (body: string) => Promise<void>;
   inputRef: Ref<TextInput>;
 }
 
 /** The text is cleared only after `onSend` succeeds. */
-export function CommentComposer({ onSend, inputRef }: CommentComposerProps): ReactNode {
+export function CommentComposer({ form, onSend, inputRef }: CommentComposerProps): ReactNode {
   const colors = useColors();
   const inputStyles = useInputStyles();
-  const { control, formState, getValues, handleSubmit, setError, setValue } = useForm({
-    resolver: zodResolver(commentFormSchema),
-    defaultValues: { body: '' },
-    mode: 'onChange',
-  });
+  const { control, getValues, handleSubmit, setError, setValue } = form;
+  const { isSubmitting } = useFormState({ control });
   const {
     field: { value: text, onChange: changeText },
     fieldState: { error },
@@ -64,7 +61,7 @@ export function CommentComposer({ onSend, inputRef }: CommentComposerProps): Rea
             style={[inputStyles.text, styles.input]}
           />
         </View>
-        {formState.isSubmitting ? (
+        {isSubmitting ? (
           <ActivityIndicator aria-label="Sending" color={colors.primary} style={styles.spinner} />
         ) : (
           <IconButton

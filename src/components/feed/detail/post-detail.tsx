@@ -12,6 +12,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
 import type { Post } from '@/lib/api/api-types';
+import type { CommentForm } from '@/lib/feed/use-comment-form';
 import { useComments, type CommentThread } from '@/lib/feed/use-comments';
 
 import { CommentComposer } from './comment-composer';
@@ -21,10 +22,11 @@ import { useCommentScroll } from './use-comment-scroll';
 
 interface PostDetailProps {
   post: Post;
+  commentForm: CommentForm;
   startsAtComments: boolean;
 }
 
-export function PostDetail({ post, startsAtComments }: PostDetailProps): ReactNode {
+export function PostDetail({ post, commentForm, startsAtComments }: PostDetailProps): ReactNode {
   const thread = useComments(post.id);
   const inputRef = useRef<TextInput>(null);
   const refreshControl = useRefreshControl(thread.refresh);
@@ -42,7 +44,7 @@ export function PostDetail({ post, startsAtComments }: PostDetailProps): ReactNo
   return (
     <Screen
       header={<ScreenHeader title="Post" />}
-      footer={<CommentComposer inputRef={inputRef} onSend={sendComment} />}
+      footer={<CommentComposer form={commentForm} inputRef={inputRef} onSend={sendComment} />}
     >
       <ConnectionBanner
         hasRefreshFailed={thread.query.isRefetchError}
