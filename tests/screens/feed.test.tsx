@@ -74,6 +74,12 @@ describe('the Feed', () => {
 });
 
 describe('the photo carousel', () => {
+  async function failPhotoDownload() {
+    fireEvent(await screen.findByTestId('remote-photo'), 'error', {
+      nativeEvent: { error: 'timeout' },
+    });
+  }
+
   it('shows the number of the visible photo', async () => {
     const { app } = await createFeedTestApp({ postFields: { images: [IMAGE, IMAGE, IMAGE] } });
     await renderApp(app, '/feed');
@@ -88,14 +94,21 @@ describe('the photo carousel', () => {
   it('downloads a photo again after a failure', async () => {
     const { app } = await createFeedTestApp();
     await renderApp(app, '/feed');
-    fireEvent(await screen.findByTestId('remote-photo'), 'error', {
-      nativeEvent: { error: 'timeout' },
-    });
+    await failPhotoDownload();
     expect(screen.queryByTestId('remote-photo')).toBeNull();
 
     await advanceTime(1000);
 
     expect(screen.getByTestId('remote-photo')).toBeOnTheScreen();
+  });
+
+  it('shows the thumbnail when the full photo fails to download', async () => {
+    const { app } = await createFeedTestApp();
+    await renderApp(app, '/feed');
+
+    await failPhotoDownload();
+
+    expect(screen.getByTestId('remote-thumbnail')).toBeOnTheScreen();
   });
 
   it('opens the viewer at the pressed photo', async () => {

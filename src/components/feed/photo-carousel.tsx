@@ -11,6 +11,7 @@ import { RemotePhoto } from './remote-photo';
 
 export interface CarouselPhoto extends PhotoSize {
   source: MediaSource;
+  thumbnailSource?: MediaSource;
 }
 
 interface PhotoCarouselProps {
@@ -71,7 +72,11 @@ function PhotoPages({
           >
             {/* Only the visible photo and its neighbors are downloaded. */}
             {Math.abs(photoIndex - pageIndex) <= 1 && (
-              <RemotePhoto source={photo.source} contentFit={contentFit} />
+              <RemotePhoto
+                source={photo.source}
+                thumbnailSource={photo.thumbnailSource}
+                contentFit={contentFit}
+              />
             )}
           </Pressable>
         ))}

@@ -1,20 +1,28 @@
 import { useMemo, type ReactNode } from 'react';
 
 import { useSession } from '@/lib/accounts/session-context';
-import type { MediaSize, Photo, Post } from '@/lib/api/api-types';
+import type { Photo, Post } from '@/lib/api/api-types';
+import type { MediaSource } from '@/lib/api/feed-api';
 import { openPostPhoto } from '@/lib/feed/feed-navigation';
 
-import { PhotoCarousel, type CarouselPhoto } from './photo-carousel';
+import { PhotoCarousel } from './photo-carousel';
 
-/** Adds to each of `photos` the source that the active account loads it from. */
-export function usePhotoSources(
-  photos: Photo[],
-  size: MediaSize = 'full',
-): (Photo & CarouselPhoto)[] {
+interface PhotoWithSources extends Photo {
+  source: MediaSource;
+  thumbnailSource: MediaSource;
+}
+
+/** Adds to each of `photos` the sources that the active account loads it from. */
+export function usePhotoSources(photos: Photo[]): PhotoWithSources[] {
   const { api } = useSession();
   return useMemo(
-    () => photos.map((photo) => ({ ...photo, source: api.getMediaSource(photo.key, size) })),
-    [api, photos, size],
+    () =>
+      photos.map((photo) => ({
+        ...photo,
+        source: api.getMediaSource(photo.key, 'full'),
+        thumbnailSource: api.getMediaSource(photo.key, 'thumbnail'),
+      })),
+    [api, photos],
   );
 }
 

@@ -10,11 +10,13 @@ const FIRST_RETRY_DELAY_MS = 1000;
 
 interface RemotePhotoProps {
   source: MediaSource;
+  /** Visible until `source` has downloaded. */
+  thumbnailSource?: MediaSource;
   contentFit: ImageContentFit;
 }
 
 /** Fills its parent. After a failed download it shows a placeholder and retries with backoff. */
-export function RemotePhoto({ source, contentFit }: RemotePhotoProps): ReactNode {
+export function RemotePhoto({ source, thumbnailSource, contentFit }: RemotePhotoProps): ReactNode {
   const isOnline = useIsOnline();
   const [hasFailed, setHasFailed] = useState(false);
   const [retryCount, setRetryCount] = useState(0);
@@ -29,25 +31,32 @@ export function RemotePhoto({ source, contentFit }: RemotePhotoProps): ReactNode
     return () => clearTimeout(timeout);
   }, [hasFailed, isOnline, retryCount]);
 
-  if (hasFailed) {
-    return (
-      <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
-        <Icon name="image-outline" size={40} color="textSecondary" />
-      </View>
-    );
-  }
   return (
-    <Image
-      testID="remote-photo"
-      source={source}
-      contentFit={contentFit}
-      transition={150}
-      onError={() => setHasFailed(true)}
-      style={StyleSheet.absoluteFill}
-    />
+    <View style={[StyleSheet.absoluteFill, styles.frame]}>
+      {hasFailed && <Icon name="image-outline" size={40} color="textSecondary" />}
+      {thumbnailSource && (
+        <Image
+          testID="remote-thumbnail"
+          source={thumbnailSource}
+          contentFit={contentFit}
+          priority="high"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {!hasFailed && (
+        <Image
+          testID="remote-photo"
+          source={source}
+          contentFit={contentFit}
+          transition={150}
+          onError={() => setHasFailed(true)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  placeholder: { alignItems: 'center', justifyContent: 'center' },
+  frame: { alignItems: 'center', justifyContent: 'center' },
 });

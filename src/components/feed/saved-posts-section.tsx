@@ -53,11 +53,11 @@ function SavedPostRow(): ReactNode {
 
 function SavedPostTile({ post }: { post: Post }): ReactNode {
   const styles = useStyles();
-  const [firstPhoto] = usePhotoSources(post.photos, 'thumbnail');
+  const [firstPhoto] = usePhotoSources(post.photos);
   return (
     <Touchable role="link" onPress={() => openPost(post.id)} style={styles.tile}>
       <View style={styles.photo}>
-        {firstPhoto && <RemotePhoto source={firstPhoto.source} contentFit="cover" />}
+        {firstPhoto && <RemotePhoto source={firstPhoto.thumbnailSource} contentFit="cover" />}
       </View>
       <Text variant="label" numberOfLines={1}>
         {getPostTitle(post)}
