@@ -1,8 +1,13 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import { pressButton, pressControl, typeText } from '@tests/support/interactions';
-import { renderApp } from '@tests/support/render-app';
-import { createFeedTestApp, scrollList, TEST_PROCESS } from '@tests/support/test-community-feed';
+import { advanceTime, renderApp } from '@tests/support/render-app';
+import {
+  createFeedTestApp,
+  pullToRefresh,
+  scrollList,
+  TEST_PROCESS,
+} from '@tests/support/test-community-feed';
 
 async function sendComment(text) {
   await typeText('Add a comment', text);
@@ -30,6 +35,19 @@ describe('Post Detail', () => {
 
     expect(await screen.findByText('The comments didn’t load.')).toBeOnTheScreen();
     expect(screen.getByText('Serving bowl')).toBeOnTheScreen();
+  });
+
+  it('updates the post on a pull to refresh without the socket', async () => {
+    const { app, server, author, post } = await createFeedTestApp();
+    await renderApp(app, `/posts/${post.id}`);
+    await screen.findByText(/No comments yet/);
+    await advanceTime(100);
+    server.store.sockets.clear();
+    await author.api.likePost(post.id);
+
+    await pullToRefresh('comment-list');
+
+    expect(await screen.findByRole('button', { name: 'Like, 1 like' })).toBeOnTheScreen();
   });
 
   it('explains that a post is unavailable once it is deleted', async () => {

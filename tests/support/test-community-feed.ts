@@ -44,8 +44,8 @@ export async function scrollList(testId, offsetY) {
   await advanceTime(100);
 }
 
-export async function pullToRefresh() {
-  const { refreshControl } = screen.getByTestId('card-list').props;
+export async function pullToRefresh(testId = 'card-list') {
+  const { refreshControl } = screen.getByTestId(testId).props;
   act(() => refreshControl.props.onRefresh());
   await advanceTime(100);
 }

@@ -7,7 +7,7 @@ import { useServices } from '@/lib/services/services-context';
 
 import { buildPagedQuery, updatePagedItems } from './paged-queries';
 import { COMMENTS_KEY } from './query-keys';
-import { refreshPost } from './refresh-posts';
+import { fetchPost, refreshPost } from './refresh-posts';
 import { usePagedList, type PagedList } from './use-paged-list';
 
 const COMMENT_PAGE_SIZE = 50;
@@ -34,8 +34,13 @@ export function useComments(postId: string): CommentThread {
   // A failed request may have reached the server, so sending the same text again reuses its key.
   const idempotencyKeyByBodyRef = useRef(new Map<string, string>());
 
-  function refreshThread(): void {
+  function refreshInBackground(): void {
     refreshPost(session, postId).catch((error) => logUnlessApiError('refreshPost', error));
+  }
+
+  async function refreshPostAndComments(): Promise<void> {
+    // `list.query.error` reports a failure.
+    await Promise.allSettled([fetchPost(session, postId), list.refresh()]);
   }
 
   async function sendComment(body: string): Promise<void> {
@@ -45,7 +50,7 @@ export function useComments(postId: string): CommentThread {
     const comment = await api.createComment(postId, body, idempotencyKey);
     idempotencyKeyByBody.delete(body);
     setSentComments((comments) => [...comments, comment]);
-    refreshThread();
+    refreshInBackground();
   }
 
   async function deleteComment(commentId: string): Promise<void> {
@@ -54,7 +59,7 @@ export function useComments(postId: string): CommentThread {
     updatePagedItems<Comment>(queryClient, queryKey, (comment) =>
       comment.id === commentId ? null : comment,
     );
-    refreshThread();
+    refreshInBackground();
   }
 
   const loadedComments = list.query.data ?? [];
@@ -69,5 +74,12 @@ export function useComments(postId: string): CommentThread {
   }
 
   const comments = [...loadedComments, ...appendedComments];
-  return { ...list, comments, loadNextPage, sendComment, deleteComment };
+  return {
+    ...list,
+    refresh: refreshPostAndComments,
+    comments,
+    loadNextPage,
+    sendComment,
+    deleteComment,
+  };
 }
