@@ -28,17 +28,22 @@ export const UNITS: Record<UnitSymbol, Unit> = {
     pattern: /^(mms?|millimet(er|re)s?)$/,
     hasGroupedDigits: true,
   },
-  cm: { quantity: 'length', factor: 10, pattern: /^(cms?|centimet(er|re)s?)$/ },
+  cm: { quantity: 'length', factor: 10, pattern: /^(cms?|centimet(er|re)s?)$/, minorUnit: 'mm' },
   m: { quantity: 'length', factor: 1000, pattern: /^(m|met(er|re)s?)$/, minorUnit: 'cm' },
   in: { quantity: 'length', factor: 25.4, pattern: /^(ins?|inch(es)?|["“”″]|['‘’′]{2})$/ },
   ft: { quantity: 'length', factor: 304.8, pattern: /^(ft|foot|feet|['‘’′])$/, minorUnit: 'in' },
   g: {
     quantity: 'weight',
     factor: 1,
-    pattern: /^(g|gr|gms?|gram(me)?s?)$/,
+    pattern: /^(g|grs?|gms?|gram(me?)?s?)$/,
     hasGroupedDigits: true,
   },
   kg: { quantity: 'weight', factor: 1000, pattern: /^(kgs?|kilo(gram(me)?)?s?)$/, minorUnit: 'g' },
   oz: { quantity: 'weight', factor: 28.349523125, pattern: /^(ozs?|ounces?)$/ },
-  lb: { quantity: 'weight', factor: 453.59237, pattern: /^(lbs?|pounds?|#)$/, minorUnit: 'oz' },
+  // "Ibs" with a capital I is a common spelling of "lbs".
+  lb: { quantity: 'weight', factor: 453.59237, pattern: /^([il]bs?|pounds?|#)$/, minorUnit: 'oz' },
 };
+
+export function findUnit(lowercaseName: string): Unit | undefined {
+  return Object.values(UNITS).find((unit) => unit.pattern.test(lowercaseName));
+}

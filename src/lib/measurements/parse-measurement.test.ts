@@ -46,6 +46,14 @@ describe('parseLength', () => {
     ['۱۲', 'cm', 120],
     ['\u200e12\u200b', 'cm', 120],
     ['4 - 1/2', 'in', 114.3],
+    ['4–1/2', 'in', 114.3],
+    ['4 and 1/2', 'in', 114.3],
+    ['4 & ½"', 'in', 114.3],
+    ['4+1/2', 'in', 114.3],
+    ['1\'-2"', 'in', 355.6],
+    ['12 cm 5 mm', 'cm', 125],
+    ['12·5', 'cm', 125],
+    ['12。5', 'cm', 125],
     ['1,250', 'mm', 1250],
     ['1,250', 'cm', 12.5],
     ['4.125', 'in', 104.775],
@@ -78,10 +86,31 @@ describe('parseLength', () => {
 
   it.each([
     ['500 g', 'That’s a weight. Enter one length, like 4.5 or 4 1/2.'],
-    ['12 x 8', 'Enter one length, like 4.5 or 4 1/2.'],
     ['41/2', 'That fraction isn’t clear. Write it like 3/4 or 4 1/2.'],
     ['-3', 'Enter a number above zero.'],
   ])('names the cause of refusing %j', (text, expectedError) => {
+    expect(parseLength(text, 'in')).toEqual({ ok: false, error: expectedError });
+  });
+
+  it.each([
+    ['12 x 8', 'That’s two measurements.'],
+    ['4" by 3"', 'That’s two measurements.'],
+    ['12 cm 8 cm', 'That’s two measurements.'],
+    ['12 cm, 120 mm', 'That’s two measurements.'],
+    ['12-13', 'That’s a range.'],
+    ['12–13 cm', 'That’s a range.'],
+    ['4 to 4-1/2', 'That’s a range.'],
+    ['4-4 1/2', 'That’s a range.'],
+    ['about 12', 'Can’t read “about”.'],
+    ['approx. 4-1/2 in', 'Can’t read “approx”.'],
+    ['12 cn', 'Can’t read “cn”.'],
+    ['1O', 'Can’t read “o”.'],
+    ['twelve', 'That has no digits.'],
+    ['1m20', 'The last number has no unit.'],
+    ['1'.repeat(41), 'That’s too many characters.'],
+  ])('refuses %j with the cause %j', (text, expectedCause) => {
+    const expectedError = `${expectedCause} Enter one length, like 4.5 or 4 1/2.`;
+
     expect(parseLength(text, 'in')).toEqual({ ok: false, error: expectedError });
   });
 
@@ -116,6 +145,11 @@ describe('parseWeight', () => {
     ['1 lb., 4 oz.', 'g', 566.99],
     ['1 pound and 4 ounces', 'g', 566.99],
     ['1# 4oz', 'g', 566.99],
+    ['1lb-4oz', 'g', 566.99],
+    ['1 lb + 4 oz', 'g', 566.99],
+    ['2 Ibs', 'g', 907.18],
+    ['450 grs', 'lb', 450],
+    ['450 Gramm', 'lb', 450],
     ['1 lb 4 1/2 oz', 'lb', 581.17],
     ['0 lb 12.5 oz', 'lb', 354.37],
     ['50 kg', 'g', 50000],
@@ -126,7 +160,8 @@ describe('parseWeight', () => {
   // prettier-ignore
   it.each([
     '1.000 g', '51 kg', '12 oz mug', '0.5', '0,500', '12 cm', '1 lb 4', '4 oz 1 lb', '1.5 lb 4 oz',
-    '1 lb 200 g', '1,25,0', '400-450', '1 4 oz',
+    '1 lb 200 g', '1,25,0', '400-450', '1 4 oz', '20+150', '1 lb, 16 oz', '1 kg-1200 g',
+    '1 lb (454 g)',
   ])('refuses %j', (text) => {
     expect(parseWeight(text, 'g').ok).toBe(false);
   });

@@ -1,7 +1,15 @@
 import type { LengthUnit, WeightUnit } from '@/lib/domain/units';
 
+import { describeSyntaxError, TWO_MEASUREMENTS_ERROR } from './describe-syntax-error';
 import { formatLength, formatWeight, roundToDigits } from './format-measurement';
-import { LENGTH_RANGE_MM, UNITS, WEIGHT_RANGE_G, type Range, type Unit } from './measurement-units';
+import {
+  findUnit,
+  LENGTH_RANGE_MM,
+  UNITS,
+  WEIGHT_RANGE_G,
+  type Range,
+  type Unit,
+} from './measurement-units';
 import {
   normalizeNumerals,
   parseGroupedNumber,
@@ -19,12 +27,17 @@ type DefaultUnit = LengthUnit | WeightUnit;
 interface Term {
   amountText: string;
   unit: Unit;
+  /** The unit of the preceding term, if there is one. */
+  majorUnit?: Unit;
 }
 
-const AMOUNT = String.raw`([.,]?\d[\d.,/ -]*)`;
+const AMOUNT = String.raw`([.,]?\d[\d.,/ ]*)`;
 const UNIT_NAME = String.raw`([a-z]+|["“”″'‘’′#]+)\.?`;
+const TERM_SEPARATOR = ' ?(?:and|[-,&+])? ?';
 const SINGLE_TERM = new RegExp(`^${AMOUNT}(?:${UNIT_NAME})?$`);
-const TWO_TERMS = new RegExp(`^(\\d+) ?${UNIT_NAME}(?:, ?| and | & | )?${AMOUNT}${UNIT_NAME}$`);
+const TWO_TERMS = new RegExp(`^(\\d+) ?${UNIT_NAME}${TERM_SEPARATOR}${AMOUNT}${UNIT_NAME}$`);
+/** The word or symbol before the fraction in "4 and 1/2" or "4-1/2". */
+const FRACTION_SEPARATOR = / ?(?:and|[-&+]) ?(?=\d+ ?\/)/;
 
 /** Removes floating-point noise from a conversion, so that 0.75 in equals 19.05 mm. */
 const CONVERSION_FRACTION_DIGITS = 9;
@@ -67,29 +80,42 @@ function checkRange(
 function parseMeasurement(text: string, defaultUnit: DefaultUnit): MeasurementResult {
   const normalizedText = normalizeNumerals(text).toLowerCase();
   if (normalizedText === '') return { ok: true, value: null };
-  if (/^[-−–]/.test(normalizedText)) return { ok: false, error: 'Enter a number above zero.' };
+  if (normalizedText.startsWith('-')) return { ok: false, error: 'Enter a number above zero.' };
+  if (normalizedText.length > MAX_MEASUREMENT_TEXT_LENGTH) {
+    return buildError('That’s too many characters.', defaultUnit);
+  }
 
-  const { quantity } = UNITS[defaultUnit];
-  const instruction = `Enter one ${quantity}, like ${EXAMPLES[defaultUnit]}.`;
-  const terms = splitTerms(normalizedText, UNITS[defaultUnit]);
-  if (!terms) return { ok: false, error: instruction };
+  const termsText = normalizedText.replace(FRACTION_SEPARATOR, ' ');
+  const terms = splitTerms(termsText, UNITS[defaultUnit]);
+  if (!terms) return buildError(describeSyntaxError(termsText), defaultUnit);
+  return sumTerms(terms, defaultUnit);
+}
 
+function sumTerms(terms: Term[], defaultUnit: DefaultUnit): MeasurementResult {
   let total = 0;
-  for (const { amountText, unit } of terms) {
-    if (unit.quantity !== quantity) {
-      return { ok: false, error: `That’s a ${unit.quantity}. ${instruction}` };
+  for (const { amountText, unit, majorUnit } of terms) {
+    if (unit.quantity !== UNITS[defaultUnit].quantity) {
+      return buildError(`That’s a ${unit.quantity}.`, defaultUnit);
     }
     const amount = unit.hasGroupedDigits ? parseGroupedNumber(amountText) : parseNumber(amountText);
     if (!amount.ok) return amount;
-    total += amount.value * unit.factor;
+    const value = amount.value * unit.factor;
+    // "1 lb, 16 oz" and "1 kg-1200 g" are a conversion and a range, not sums.
+    if (majorUnit && value >= majorUnit.factor) {
+      return buildError(TWO_MEASUREMENTS_ERROR, defaultUnit);
+    }
+    total += value;
   }
   return { ok: true, value: roundToDigits(total, CONVERSION_FRACTION_DIGITS) };
 }
 
+function buildError(cause: string, defaultUnit: DefaultUnit): MeasurementResult {
+  const { quantity } = UNITS[defaultUnit];
+  return { ok: false, error: `${cause} Enter one ${quantity}, like ${EXAMPLES[defaultUnit]}.` };
+}
+
 /** Splits `text` into one term, or a major and a minor term. Returns null for any other text. */
 function splitTerms(text: string, defaultUnit: Unit): Term[] | null {
-  if (text.length > MAX_MEASUREMENT_TEXT_LENGTH) return null;
-
   const [, amountText, unitName] = SINGLE_TERM.exec(text) ?? [];
   const unit = unitName === undefined ? defaultUnit : findUnit(unitName);
   if (amountText && unit) return [{ amountText, unit }];
@@ -101,10 +127,6 @@ function splitTerms(text: string, defaultUnit: Unit): Term[] | null {
   if (!majorUnit || !minorUnit?.pattern.test(minorName)) return null;
   return [
     { amountText: majorAmount, unit: majorUnit },
-    { amountText: minorAmount, unit: minorUnit },
+    { amountText: minorAmount, unit: minorUnit, majorUnit },
   ];
-}
-
-function findUnit(unitName: string): Unit | undefined {
-  return Object.values(UNITS).find((unit) => unit.pattern.test(unitName));
 }

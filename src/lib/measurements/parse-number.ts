@@ -6,7 +6,9 @@ const VULGAR_FRACTIONS = /[¼-¾⅐-⅞]/g;
 const FULL_WIDTH_CHARACTERS = /[\uff01-\uff5e\u3380-\u33df]/g;
 /** A number pad types these in Arabic and Persian locales. The last hex digit is the value. */
 const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
-const ARABIC_DECIMAL_SEPARATOR = /\u066b/g;
+/** The Arabic decimal separator, the middle dot and the ideographic full stop. */
+const DECIMAL_POINTS = /[\u066b·。]/g;
+const DASHES = /[\u2010-\u2014\u2212]/g;
 /** Zero-width spaces and direction marks, which pasted text can contain. */
 const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
@@ -26,7 +28,8 @@ export function normalizeNumerals(text: string): string {
     .replace(VULGAR_FRACTIONS, (fraction) => ` ${fraction.normalize('NFKC')}`)
     .replace(FULL_WIDTH_CHARACTERS, (character) => character.normalize('NFKC'))
     .replace(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(ARABIC_DECIMAL_SEPARATOR, '.')
+    .replace(DECIMAL_POINTS, '.')
+    .replace(DASHES, '-')
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/⁄/g, '/')
     .replace(/\s+/g, ' ')
