@@ -1,10 +1,13 @@
 import { expect, test } from '@playwright/test';
 
-import { clickButton, clickControl, launchApp, loadSampleNotebook } from './support/app';
-
-function getInput(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
-}
+import {
+  clickButton,
+  clickControl,
+  fillInput,
+  launchApp,
+  loadSampleNotebook,
+  openPiece,
+} from './support/app';
 
 async function advanceTo(page, stageLabel) {
   await clickButton(page, 'Advance to next stage');
@@ -20,21 +23,21 @@ async function takePhoto(page) {
 
 async function addLayer(page, material, method) {
   await clickButton(page, 'Add layer');
-  await getInput(page, 'Material').fill(material);
+  await fillInput(page, 'Material', material);
   await clickControl(page, 'radio', method);
   await clickButton(page, 'Save');
 }
 
 async function recordFinishedMug(page) {
   await clickButton(page, 'New Piece');
-  await getInput(page, 'Title').fill('Test mug');
+  await fillInput(page, 'Title', 'Test mug');
   await clickButton(page, 'Save');
   await takePhoto(page);
-  await getInput(page, 'Height').fill('12,5');
-  await getInput(page, 'Wet weight').fill('0.45 kg');
+  await fillInput(page, 'Height', '12,5');
+  await fillInput(page, 'Wet weight', '0.45 kg');
 
   await advanceTo(page, 'Trimmed');
-  await getInput(page, 'Weight').fill('380');
+  await fillInput(page, 'Weight', '380');
 
   await advanceTo(page, 'Bisque Fired');
   await clickButton(page, 'Cone 04');
@@ -45,7 +48,7 @@ async function recordFinishedMug(page) {
   await clickButton(page, 'Cone 6');
 
   await advanceTo(page, 'Finished');
-  await getInput(page, 'Height').fill('11');
+  await fillInput(page, 'Height', '11');
   await takePhoto(page);
 }
 
@@ -81,8 +84,7 @@ test('a piece that is recorded offline with no account is intact after a reload'
 test('dragging the handle of a layer reorders the layers', async ({ page }) => {
   await launchApp(page);
   await loadSampleNotebook(page);
-  await page.getByRole('searchbox').fill('Salt jar');
-  await page.getByRole('button', { name: /^Salt jar/ }).click();
+  await openPiece(page, 'Salt jar');
   const handles = page.getByRole('button', { name: /^Reorder / });
 
   await handles.first().hover();
