@@ -122,7 +122,7 @@ describe('Apply to the rest of this batch', () => {
     ['Cancel', 90],
   ])('asks before an overwrite, and %s leaves %d mm', async (choice, expectedHeightMm) => {
     await applyHeight({ targetHeightMm: 90 });
-    await screen.findByText('1 other piece has something different for height.');
+    await screen.findByText('This would change the height of 1 other piece.');
 
     await pressButton(choice);
 

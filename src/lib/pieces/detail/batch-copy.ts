@@ -39,7 +39,6 @@ export function areValuesEqual(first: unknown, second: unknown): boolean {
 }
 
 export function describeConflict({ pieceCount, fieldLabels }: BatchConflict): string {
-  const subject = formatCount(pieceCount, 'other piece has', 'other pieces have');
   const fieldList = fieldLabels.join(', ').replace(/, (?=[^,]*$)/, ' and ');
-  return `${subject} something different for ${fieldList}.`;
+  return `This would change the ${fieldList} of ${formatCount(pieceCount, 'other piece')}.`;
 }
