@@ -25,6 +25,11 @@ function swipeToPage(pageIndex) {
   return act(async () => screen.UNSAFE_getByType(FakePager).props.onPageChange(pageIndex));
 }
 
+async function moveToGlazed() {
+  await pressButton(/^Stage: /);
+  await pressControl('radio', 'Glazed');
+}
+
 beforeEach(async () => {
   app = await createTestApp();
   piece = await createTestPiece(app.database);
@@ -109,6 +114,7 @@ describe('an invalid measurement', () => {
     ['Back', () => pressButton('Back')],
     ['a tab swipe', () => swipeToPage(1)],
     ['Advance', () => pressButton('Advance to next stage')],
+    ['the stage menu', moveToGlazed],
   ])('is reported after %s hides it', async (_description, performAction) => {
     await performAction();
     await advanceTime(ADVANCE_THROTTLE_MS);

@@ -15,6 +15,11 @@ export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
 }
 
+/** Like `showToast`, but keeps a current error, such as a pending edit that was not saved. */
+export function showToastUnlessError(toast: Toast): void {
+  if (!useToastStore.getState().toast?.isError) showToast(toast);
+}
+
 export function showWriteError(error: Error): void {
   showToast({ message: getWriteErrorMessage(error), isError: true });
 }

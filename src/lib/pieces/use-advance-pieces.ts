@@ -2,7 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useRef, useState } from 'react';
 
 import { logError } from '@/lib/errors/log-error';
-import { dismissToast, showToast, useToastStore } from '@/lib/feedback/toast';
+import { dismissToast, showToastUnlessError } from '@/lib/feedback/toast';
 import { useNotebookMutation } from '@/lib/notebook/use-notebook-mutation';
 
 import {
@@ -65,9 +65,7 @@ export function useAdvancePieces(): AdvanceAction {
 }
 
 function showAdvanceToast(result: AdvanceResult, undo: () => void): void {
-  // An error since the tap, such as a pending edit that was not saved, must stay visible.
-  if (useToastStore.getState().toast?.isError) return;
-  showToast({
+  showToastUnlessError({
     message: describeAdvance(result),
     action: result.transitions.length > 0 ? { label: 'Undo', onPress: undo } : undefined,
   });

@@ -1,5 +1,5 @@
 import { STAGE_LABELS, type Stage } from '@/lib/domain/stages';
-import { showToast } from '@/lib/feedback/toast';
+import { dismissToast, showToast, showToastUnlessError } from '@/lib/feedback/toast';
 import { useNotebookMutation, type NotebookMutation } from '@/lib/notebook/use-notebook-mutation';
 
 import { duplicatePiece } from './create-pieces';
@@ -8,20 +8,24 @@ import { setPieceAbandoned, setPieceStage } from './piece-stage';
 import { undoTransitions, type StageTransition } from './stage-transitions';
 
 /** Its Undo also removes the date that the move wrote, which moving back would keep. */
-export function useSetPieceStage(pieceId: string): NotebookMutation<Stage, StageTransition | null> {
+export function useSetPieceStage(pieceId: string): (stage: Stage) => void {
   const undoMutation = useNotebookMutation(({ database }, transition: StageTransition) =>
     undoTransitions(database, [transition]),
   );
-  return useNotebookMutation(
+  const stageMutation = useNotebookMutation(
     ({ database }, stage: Stage) => setPieceStage(database, pieceId, stage),
     (transition) => {
       if (!transition) return;
-      showToast({
+      showToastUnlessError({
         message: `Moved to ${STAGE_LABELS[transition.stage]}`,
         action: { label: 'Undo', onPress: () => undoMutation.mutate(transition) },
       });
     },
   );
+  return (stage) => {
+    dismissToast();
+    stageMutation.mutate(stage);
+  };
 }
 
 /** Undoes Abandoned. */

@@ -14,7 +14,7 @@ import { useAbandonAction } from './use-abandon-action';
 
 /** Shows the stage and status, and opens the menu that moves the piece to any stage. */
 export function StageMenuChip({ detail: { piece, stages } }: { detail: PieceDetail }): ReactNode {
-  const stageMutation = useSetPieceStage(piece.id);
+  const setStage = useSetPieceStage(piece.id);
   const abandonAction = useAbandonAction(piece);
   const label = joinDetails([STAGE_LABELS[piece.stage], PIECE_STATUS_LABELS[piece.status]]);
 
@@ -29,7 +29,7 @@ export function StageMenuChip({ detail: { piece, stages } }: { detail: PieceDeta
         </View>
       ),
       isSelected: stage === piece.stage,
-      onPress: () => stageMutation.mutate(stage),
+      onPress: () => setStage(stage),
     };
   }
 
