@@ -5,7 +5,6 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { createStylesHook, MIN_TOUCH_SIZE, spacing } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/touchable';
-import { formatCalendarDate } from '@/lib/dates/calendar-date';
 import { STAGE_LABELS } from '@/lib/domain/stages';
 import type { PieceDetail } from '@/lib/pieces/detail/piece-detail';
 import { buildTimeline, type TimelineEntry } from '@/lib/pieces/detail/timeline';
@@ -41,8 +40,7 @@ export function PieceTimeline({ detail, onSelectStageIndex }: PieceTimelineProps
 
 function EntryText({ entry }: { entry: TimelineEntry }): ReactNode {
   const styles = useStyles();
-  const { stage, isReached, date, facts, notes } = entry;
-  const missingDateText = isReached ? 'No date' : 'Not yet';
+  const { stage, isReached, dateText, facts, notes } = entry;
   return (
     <View style={styles.text}>
       <View style={styles.titleRow}>
@@ -50,7 +48,7 @@ function EntryText({ entry }: { entry: TimelineEntry }): ReactNode {
           {STAGE_LABELS[stage]}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {date ? formatCalendarDate(date) : missingDateText}
+          {dateText}
         </Text>
       </View>
       {facts !== '' && (

@@ -24,6 +24,16 @@ describe('buildTimeline', () => {
     expect(timeline.map((entry) => entry.isReached)).toEqual([true, true, true, false, false]);
   });
 
+  it.each([
+    [{ stage: 'finished' }, 'No date'],
+    [{ stage: 'bisque' }, 'Not yet'],
+    [{ stage: 'bisque', status: 'abandoned' }, 'Not reached'],
+  ])('describes the undated Finished stage of %j as %j', async (fields, expectedText) => {
+    const timeline = await getTimeline(await createTestPiece(database, fields));
+
+    expect(timeline.at(-1).dateText).toBe(expectedText);
+  });
+
   it('lists the key facts of each stage', async () => {
     const piece = await createMeasuredPiece(database, 88);
     await createTestStageRecord(database, piece.id, 'trimmed', { weightG: 380 });

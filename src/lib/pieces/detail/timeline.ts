@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@/lib/dates/calendar-date';
+import { formatCalendarDate } from '@/lib/dates/calendar-date';
 import { STAGES, type Stage } from '@/lib/domain/stages';
 import { ATMOSPHERE_LABELS, FORMING_METHOD_LABELS } from '@/lib/domain/techniques';
 import { formatSize, formatWeight, type Size } from '@/lib/measurements/format-measurement';
@@ -14,7 +14,8 @@ type Units = Pick<Settings, 'lengthUnit' | 'weightUnit'>;
 export interface TimelineEntry {
   stage: Stage;
   isReached: boolean;
-  date: CalendarDate | null;
+  /** The stage's date, or why it has none. */
+  dateText: string;
   /** One line of the stage's key values; '' if it has none. */
   facts: string;
   notes: string | null;
@@ -23,13 +24,14 @@ export interface TimelineEntry {
 /** Returns one entry for each stage, in order. */
 export function buildTimeline(detail: PieceDetail, units: Units): TimelineEntry[] {
   const factsByStage = describeStages(detail, units);
-  return STAGES.map((stage, index) => ({
-    stage,
-    isReached: index <= STAGES.indexOf(detail.piece.stage),
-    date: detail.stages[stage].date,
-    facts: factsByStage[stage],
-    notes: detail.stages[stage].notes,
-  }));
+  const unreachedText = detail.piece.status === 'abandoned' ? 'Not reached' : 'Not yet';
+  return STAGES.map((stage, index) => {
+    const { date, notes } = detail.stages[stage];
+    const isReached = index <= STAGES.indexOf(detail.piece.stage);
+    const missingDateText = isReached ? 'No date' : unreachedText;
+    const dateText = date ? formatCalendarDate(date) : missingDateText;
+    return { stage, isReached, dateText, facts: factsByStage[stage], notes };
+  });
 }
 
 function describeStages(
