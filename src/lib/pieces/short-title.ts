@@ -1,10 +1,17 @@
 import type { Piece } from '@/lib/database/schema';
 import { getPieceTitle } from '@/lib/domain/display-names';
 
-const MAX_SHORT_TITLE_LENGTH = 40;
+const MAX_SHORT_TEXT_LENGTH = 40;
 
-/** Returns the title for use in a sentence, or "Mug #12" if the title is too long for one. */
+/** Returns the title for use in a sentence: "Mug #12" or "Piece #12" replaces a long title or form. */
 export function getShortTitle(piece: Piece): string {
-  const title = getPieceTitle(piece);
-  return title.length > MAX_SHORT_TITLE_LENGTH ? getPieceTitle({ ...piece, title: null }) : title;
+  return getPieceTitle({
+    ...piece,
+    title: omitLongText(piece.title),
+    form: omitLongText(piece.form),
+  });
+}
+
+function omitLongText(text: string | null): string | null {
+  return text !== null && text.length <= MAX_SHORT_TEXT_LENGTH ? text : null;
 }
