@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { normalizeText } from '@/lib/text/normalize-text';
 
-export const MAX_FOLDER_NAME_LENGTH = 60;
+const MAX_FOLDER_NAME_LENGTH = 60;
 
 export interface FolderNameValues {
   name: string;

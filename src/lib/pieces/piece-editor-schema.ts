@@ -5,8 +5,8 @@ import { trimToNull } from '@/lib/text/normalize-text';
 
 import { MAX_BATCH_SIZE, type PieceFields } from './create-pieces';
 
-export const MAX_TITLE_LENGTH = 120;
-export const MAX_FORM_LENGTH = 60;
+const MAX_TITLE_LENGTH = 120;
+const MAX_FORM_LENGTH = 60;
 
 /** Returns the quantity that `text` names, 1 if it is blank, or null if it is invalid. */
 export function parseQuantity(text: string): number | null {
