@@ -135,3 +135,43 @@ describe('Apply to the rest of this batch', () => {
     expect(screen.queryByRole('button', { name: /rest of this batch/ })).toBeNull();
   });
 });
+
+describe('a changed date', () => {
+  async function chooseYesterday() {
+    await pressButton(/^Date:/);
+    await pressButton('Yesterday');
+  }
+
+  it('is applied to the batch without the other fields', async () => {
+    const app = await createTestApp();
+    const [source, target] = await createTestBatch(app.database, [{}, {}]);
+    await createTestStageRecord(app.database, source.id, 'formed', {
+      heightMm: 120,
+      notes: 'Thin',
+    });
+    await createTestStageRecord(app.database, target.id, 'formed', {
+      heightMm: 90,
+      date: getDateDaysAgo(0),
+    });
+    await openPiece(app, source);
+    await chooseYesterday();
+
+    await pressButton('Apply to batch');
+    await pressButton('Replace');
+
+    expect(await getStageFields(app.database, target.id, 'formed')).toMatchObject({
+      date: getDateDaysAgo(1),
+      heightMm: 90,
+      notes: null,
+    });
+  });
+
+  it('offers no copy for a piece outside a batch', async () => {
+    await openNewPiece();
+
+    await chooseYesterday();
+
+    await screen.findByRole('button', { name: 'Date: Yesterday' });
+    expect(screen.queryByRole('button', { name: 'Apply to batch' })).toBeNull();
+  });
+});

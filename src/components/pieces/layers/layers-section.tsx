@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BatchCopyButton } from '@/components/pieces/detail/batch-copy-button';
+import { useBatchCopy } from '@/components/pieces/detail/use-batch-copy';
+import { Button } from '@/components/ui/button';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { SectionHeader } from '@/components/ui/section-header';
 import { spacing } from '@/components/ui/theme';
@@ -19,6 +20,10 @@ interface LayersSectionProps {
 
 export function LayersSection({ pieceId, isInBatch, layers }: LayersSectionProps): ReactNode {
   const openNewLayer = (): void => router.push(`/pieces/${pieceId}/layers/new`);
+  const { startCopy, isPending } = useBatchCopy(
+    (notebook, policy) => copyLayersToBatch(notebook, pieceId, policy),
+    ({ database }, changes) => undoLayersCopy(database, changes),
+  );
   return (
     <View style={styles.section}>
       <SectionHeader
@@ -38,10 +43,11 @@ export function LayersSection({ pieceId, isInBatch, layers }: LayersSectionProps
         <LayerList pieceId={pieceId} layers={layers} />
       )}
       {isInBatch && layers.length > 0 && (
-        <BatchCopyButton
+        <Button
+          variant="text"
           label="Apply layers to the rest of this batch"
-          copyValues={(notebook, policy) => copyLayersToBatch(notebook, pieceId, policy)}
-          undoCopy={({ database }, changes) => undoLayersCopy(database, changes)}
+          disabled={isPending}
+          onPress={startCopy}
         />
       )}
     </View>

@@ -30,7 +30,7 @@ export const BisqueTab = memo(function BisqueTab({
           value={fields.cone}
           onChange={(cone) => saveSelection({ cone })}
         />
-        <StageDateField date={fields.date} onSave={saveSelection} />
+        <StageDateField pieceId={pieceId} stage="bisque" isInBatch={isInBatch} date={fields.date} />
       </FieldRow>
       {fields.cone === null && (
         <ConeSuggestions stage="bisque" onSelect={(cone) => saveSelection({ cone })} />

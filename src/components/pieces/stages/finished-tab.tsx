@@ -28,7 +28,7 @@ export const FinishedTab = memo(function FinishedTab({
   formedHeightMm,
   formedWidthMm,
 }: FinishedTabProps): ReactNode {
-  const { saveSelection, saveInput } = useStageWriter(pieceId, 'finished');
+  const { saveInput } = useStageWriter(pieceId, 'finished');
   const formedSize = { heightMm: formedHeightMm, widthMm: formedWidthMm };
   const shrinkageText = describeMeasuredShrinkage(formedSize, fields);
   return (
@@ -40,7 +40,12 @@ export const FinishedTab = memo(function FinishedTab({
           value={fields.weightG}
           onSave={(weightG) => saveInput({ weightG })}
         />
-        <StageDateField date={fields.date} onSave={saveSelection} />
+        <StageDateField
+          pieceId={pieceId}
+          stage="finished"
+          isInBatch={isInBatch}
+          date={fields.date}
+        />
       </FieldRow>
       <SizeFields size={fields} onSave={saveInput} />
       {shrinkageText === null ? (

@@ -51,7 +51,7 @@ export const FormedTab = memo(function FormedTab({
           value={fields.method}
           onChange={(method) => saveSelection({ method })}
         />
-        <StageDateField date={fields.date} onSave={saveSelection} />
+        <StageDateField pieceId={pieceId} stage="formed" isInBatch={isInBatch} date={fields.date} />
       </FieldRow>
       <SizeFields size={fields} onSave={saveInput} />
       <WeightField

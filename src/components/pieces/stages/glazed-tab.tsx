@@ -53,7 +53,7 @@ export const GlazedTab = memo(function GlazedTab({
       )}
       <ConeWarnings pieceId={pieceId} />
       <StageMediaStrip pieceId={pieceId} stage="glazed" />
-      <StageDateField date={fields.date} onSave={saveSelection} />
+      <StageDateField pieceId={pieceId} stage="glazed" isInBatch={isInBatch} date={fields.date} />
       <StageNotesField
         notes={fields.notes}
         placeholder="Which kiln and shelf, holds, cooling…"

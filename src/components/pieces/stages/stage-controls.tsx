@@ -2,14 +2,18 @@
 import type { ReactNode } from 'react';
 
 import { MediaStrip } from '@/components/media/media-strip';
-import { BatchCopyButton } from '@/components/pieces/detail/batch-copy-button';
+import { useBatchCopy, type BatchCopyAction } from '@/components/pieces/detail/use-batch-copy';
+import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
 import { TextField } from '@/components/ui/text-field';
 import type { CalendarDate } from '@/lib/dates/calendar-date';
 import type { Stage } from '@/lib/domain/stages';
+import { showToastUnlessError } from '@/lib/feedback/toast';
 import { copyStageToBatch, undoStageCopy } from '@/lib/pieces/stage-records/copy-stage-to-batch';
+import type { CopyableFieldName } from '@/lib/pieces/stage-records/copyable-fields';
 import type { FieldsByStage } from '@/lib/pieces/stage-records/stage-fields';
 import { useAutosaveInput } from '@/lib/pieces/stage-records/use-autosave-input';
+import { useSaveStageDate } from '@/lib/pieces/stage-records/use-stage-records';
 import { trimToNull } from '@/lib/text/normalize-text';
 
 export const NOTES_DEBOUNCE_MS = 1000;
@@ -29,18 +33,30 @@ export function StageMediaStrip({ pieceId, stage }: StageProps): ReactNode {
   return <MediaStrip owner={{ type: 'piece', id: pieceId }} stage={stage} />;
 }
 
-interface StageDateFieldProps {
+interface StageDateFieldProps extends StageProps {
+  isInBatch: boolean;
   date: CalendarDate | null;
-  onSave: (changes: { date: CalendarDate | null }) => void;
 }
 
-export function StageDateField({ date, onSave }: StageDateFieldProps): ReactNode {
+/** In a batch, a change offers to copy only the date, so each piece keeps its own measurements. */
+export function StageDateField({
+  pieceId,
+  stage,
+  isInBatch,
+  date,
+}: StageDateFieldProps): ReactNode {
+  const { startCopy } = useStageCopy(pieceId, stage, ['date']);
+  const { mutate: saveDate } = useSaveStageDate(pieceId, stage, (savedDate) => {
+    if (!isInBatch || savedDate === null) return;
+    const action = { label: 'Apply to batch', onPress: startCopy };
+    showToastUnlessError({ message: 'Date changed', action });
+  });
   return (
     <DateField
       label="Date"
       value={date}
-      onChange={(selectedDate) => onSave({ date: selectedDate })}
-      onClear={() => onSave({ date: null })}
+      onChange={(selectedDate) => saveDate(selectedDate)}
+      onClear={() => saveDate(null)}
     />
   );
 }
@@ -67,11 +83,17 @@ export function StageBatchButton({
   stage,
   label = 'Apply to the rest of this batch',
 }: StageProps & { label?: string }): ReactNode {
-  return (
-    <BatchCopyButton
-      label={label}
-      copyValues={({ database }, policy) => copyStageToBatch(database, pieceId, stage, policy)}
-      undoCopy={({ database }, changes) => undoStageCopy(database, stage, changes)}
-    />
+  const { startCopy, isPending } = useStageCopy(pieceId, stage);
+  return <Button variant="text" label={label} disabled={isPending} onPress={startCopy} />;
+}
+
+function useStageCopy(
+  pieceId: string,
+  stage: Stage,
+  fieldNames?: CopyableFieldName[],
+): BatchCopyAction {
+  return useBatchCopy(
+    ({ database }, policy) => copyStageToBatch(database, pieceId, stage, policy, fieldNames),
+    ({ database }, changes) => undoStageCopy(database, stage, changes),
   );
 }

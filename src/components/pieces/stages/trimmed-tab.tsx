@@ -18,7 +18,7 @@ export const TrimmedTab = memo(function TrimmedTab({
   isInBatch,
   fields,
 }: StageTabProps<'trimmed'>): ReactNode {
-  const { saveSelection, saveInput } = useStageWriter(pieceId, 'trimmed');
+  const { saveInput } = useStageWriter(pieceId, 'trimmed');
   return (
     <>
       <StageMediaStrip pieceId={pieceId} stage="trimmed" />
@@ -28,7 +28,12 @@ export const TrimmedTab = memo(function TrimmedTab({
           value={fields.weightG}
           onSave={(weightG) => saveInput({ weightG })}
         />
-        <StageDateField date={fields.date} onSave={saveSelection} />
+        <StageDateField
+          pieceId={pieceId}
+          stage="trimmed"
+          isInBatch={isInBatch}
+          date={fields.date}
+        />
       </FieldRow>
       <SizeFields size={fields} onSave={saveInput} />
       <StageNotesField

@@ -25,15 +25,16 @@ interface StageChange {
   copiedFields: CopyableFields;
 }
 
-/** Copies the fields that are set at `stage` to the rest of the batch. A blank field erases nothing. */
+/** Copies the `fieldNames` of `stage` to the rest of the batch. A blank field erases nothing. */
 export function copyStageToBatch(
   database: Database,
   sourcePieceId: string,
   stage: Stage,
   conflictPolicy: ConflictPolicy,
+  fieldNames: readonly CopyableFieldName[] = COPYABLE_FIELD_NAMES,
 ): Promise<BatchCopyResult<StageChange>> {
   return database.runTransaction(async (transaction) => {
-    const differences = await readDifferences(transaction, sourcePieceId, stage);
+    const differences = await readDifferences(transaction, sourcePieceId, stage, fieldNames);
     const conflicts = differences.map(getConflictingNames).filter((names) => names.length > 0);
     if (conflictPolicy === 'abort' && conflicts.length > 0) {
       const fieldLabels = [...new Set(conflicts.flat())].map((name) => COPYABLE_FIELD_LABELS[name]);
@@ -78,6 +79,7 @@ async function readDifferences(
   executor: Executor,
   sourcePieceId: string,
   stage: Stage,
+  fieldNames: readonly CopyableFieldName[],
 ): Promise<StageChange[]> {
   const [source] = await readPieces(executor, [sourcePieceId]);
   if (!source) return [];
@@ -91,7 +93,10 @@ async function readDifferences(
     const fields = isBehind ? { ...sourceFields, date: null } : sourceFields;
     const copiedFields = pickFields(
       fields,
-      (name) => fields[name] !== null && !areValuesEqual(fields[name], previousFields[name]),
+      (name) =>
+        fieldNames.includes(name) &&
+        fields[name] !== null &&
+        !areValuesEqual(fields[name], previousFields[name]),
     );
     differences.push({ pieceId: target.id, previousFields, copiedFields });
   }

@@ -1,9 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 
+import type { CalendarDate } from '@/lib/dates/calendar-date';
 import type { Cone } from '@/lib/domain/cones';
 import type { Stage } from '@/lib/domain/stages';
 import { useNotebook } from '@/lib/notebook/notebook-context';
-import { useNotebookMutation } from '@/lib/notebook/use-notebook-mutation';
+import { useNotebookMutation, type NotebookMutation } from '@/lib/notebook/use-notebook-mutation';
 import { invalidateNotebookQueries, useNotebookQuery } from '@/lib/notebook/use-notebook-query';
 
 import type { FieldsByStage } from './stage-fields';
@@ -37,6 +38,18 @@ export function useStageWriter<Key extends Stage>(
   }
 
   return { saveSelection, saveInput };
+}
+
+export function useSaveStageDate(
+  pieceId: string,
+  stage: Stage,
+  onSaved: (date: CalendarDate | null) => void,
+): NotebookMutation<CalendarDate | null> {
+  return useNotebookMutation(
+    ({ database }, date: CalendarDate | null) =>
+      saveStageFields(database, pieceId, stage, { date }),
+    (_result, date) => onSaved(date),
+  );
 }
 
 export function useSuggestedCones(stage: FiringStage): Cone[] {
