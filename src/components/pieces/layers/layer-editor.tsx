@@ -27,6 +27,12 @@ export function LayerEditor({ pieceId, layer }: LayerEditorProps): ReactNode {
   });
   const { isDirty } = form.formState;
   const disableGuard = useDiscardGuard(isDirty);
+
+  function closeEditor(): void {
+    disableGuard();
+    navigateBack();
+  }
+
   const saveMutation = useSaveLayer(pieceId, layer?.id);
   const confirmDeletion = useConfirmLayerDeletion(closeEditor);
   const { submitForm, isSubmitDisabled } = useFormSubmission(form, async (fields) => {
@@ -34,11 +40,6 @@ export function LayerEditor({ pieceId, layer }: LayerEditorProps): ReactNode {
     if (isDirty) await saveMutation.mutateAsync(fields);
     closeEditor();
   });
-
-  function closeEditor(): void {
-    disableGuard();
-    navigateBack();
-  }
 
   return (
     <EditorScreen

@@ -30,18 +30,20 @@ export function ReflectionEditor({ pieceId, reflection }: ReflectionEditorProps)
   });
   const { control, formState } = form;
   const disableGuard = useDiscardGuard(formState.isDirty);
-  const saveMutation = useSaveReflection();
-  const deleteMutation = useDeleteReflection(closeEditor);
-  const { submitForm, isSubmitDisabled } = useFormSubmission(form, async (fields) => {
-    if (formState.isDirty)
-      await saveMutation.mutateAsync({ ...fields, id: reflection?.id, pieceId });
-    closeEditor();
-  });
 
   function closeEditor(): void {
     disableGuard();
     navigateBack();
   }
+
+  const saveMutation = useSaveReflection();
+  const deleteMutation = useDeleteReflection(closeEditor);
+  const { submitForm, isSubmitDisabled } = useFormSubmission(form, async (fields) => {
+    if (formState.isDirty) {
+      await saveMutation.mutateAsync({ ...fields, id: reflection?.id, pieceId });
+    }
+    closeEditor();
+  });
 
   function confirmDeletion(savedReflection: Reflection): void {
     confirmDestructiveAction({
