@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
-import { FieldRow } from '@/components/ui/field';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { spacing } from '@/components/ui/theme';
 import { useFormSubmission } from '@/components/ui/use-form-submission';
 import type { Folder } from '@/lib/database/schema';
 import { buildFolderNameSchema } from '@/lib/folders/folder-name';
@@ -81,10 +82,20 @@ function FolderNameForm({
         submitBehavior="submit"
         onSubmitEditing={submitForm}
       />
-      <FieldRow>
-        <Button variant="neutral" label="Cancel" onPress={onCancel} />
-        <Button label={submitLabel} disabled={isSubmitDisabled} onPress={submitForm} />
-      </FieldRow>
+      <View style={styles.buttons}>
+        <Button variant="neutral" label="Cancel" onPress={onCancel} style={styles.button} />
+        <Button
+          label={submitLabel}
+          disabled={isSubmitDisabled}
+          onPress={submitForm}
+          style={styles.button}
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});
