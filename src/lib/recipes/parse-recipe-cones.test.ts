@@ -18,6 +18,9 @@ describe('cones', () => {
     ['Cone 8, 9, 10', '8', '10'],
     ['Cone 5 1/2', '5½', '5½'],
     ['Cone 5.5-6', '5½', '6'],
+    ['Cone 5,5', '5½', '5½'],
+    ['Cône 9', '9', '9'],
+    ['Cono 6', '6', '6'],
     ['Fire to cone 6', '6', '6'],
     ['Up to cone 6', null, '6'],
     ['Cone 6+', '6', null],
@@ -51,7 +54,20 @@ describe('cones', () => {
     expect(parseRecipeText(`${text}\n${BASE_TEXT}`)).toMatchObject({ minCone: '6', maxCone: '6' });
   });
 
-  it.each(['Bisque to cone 04', 'Cone 66', 'Cone: ?', 'Seger cone 7', 'Runs at cone 7'])(
+  it.each([
+    'Cone 6 - 2 coats',
+    'Cone 6, 2-3 thin coats',
+    '^6, three dips',
+    'Cone 6, 10 minute hold',
+  ])('does not read the second number of %j as a cone', (text) => {
+    expect(parseRecipeText(`Clear\n${text}\n${BASE_TEXT}`)).toMatchObject({
+      minCone: '6',
+      maxCone: '6',
+      notes: text,
+    });
+  });
+
+  it.each(['Bisque to cone 04', 'Cone 66', 'Cone: ?', 'Seger cone 7', 'Kegel 7', 'Runs at cone 7'])(
     'takes no cone from %s',
     (text) => {
       expect(parseRecipeText(`Clear\n${BASE_TEXT}\n${text}`)).toMatchObject({

@@ -1,4 +1,4 @@
-import { buildAdditive, buildBaseLine } from '@tests/support/test-library';
+import { BASE_LINES, BASE_TEXT, buildAdditive, buildBaseLine } from '@tests/support/test-library';
 
 import { parseRecipeText } from './parse-recipe-text';
 
@@ -45,6 +45,10 @@ describe('parseRecipeText layouts', () => {
     ['an amount and a dash first', (name, amount) => `${amount} - ${name}`],
     ['an amount and a tab first', (name, amount) => `${amount}\t${name}`],
     ['tabs', (name, amount) => `${name}\t${amount}`],
+    [
+      'a section column',
+      (name, amount) => `${amount < 1 ? 'Additive' : 'Base'}\t${name}\t${amount}`,
+    ],
     ['several tabs', (name, amount) => `\t${name}\t\t${amount}\t`],
     ['aligned columns', (name, amount) => `${name.padEnd(24)}${amount.toFixed(2).padStart(6)}`],
     ['non-breaking spaces', (name, amount) => `${name} ${amount} %`.replaceAll(' ', '\u00a0')],
@@ -58,6 +62,7 @@ describe('parseRecipeText layouts', () => {
     ['bullets', (name, amount) => `• ${name} ${amount}`],
     ['emoji bullets', (name, amount) => `🔸 ${name} - ${amount}`],
     ['indented bullets', (name, amount) => `\t•\t${name} ${amount}`],
+    ['nested email quotes', (name, amount) => `> > ${name} ${amount}`],
     ['a checklist', (name, amount) => `- [ ] ${name} ${amount}`],
     ['a numbered list', (name, amount, number) => `${number}. ${name} ${amount}`],
     ['decimal commas', (name, amount) => `${name} ${formatWithComma(amount)}`],
@@ -107,6 +112,7 @@ describe('parseRecipeText layouts', () => {
     'Add:',
     'Also add:',
     'ADDITIONS',
+    'Zusätze:',
     '**Colorants**',
     'Colourants & opacifiers:',
     'Total 100',
@@ -127,6 +133,7 @@ describe('parseRecipeText layouts', () => {
     'Recipe: Studio Blue\nFiring: Orton cone 6',
     'Name\tStudio Blue\nCone\t6',
     'Cone 6\nStudio Blue',
+    '```text\nStudio Blue ^6',
     '\ufeffStudio Blue,,\nCone 6,,\n,,',
     '"Studio Blue",""\n"Cone 6",""',
   ])('reads the name and cone from %j', (heading) => {
@@ -138,6 +145,13 @@ describe('parseRecipeText layouts', () => {
       EXPECTED_RECIPE,
     );
   });
+
+  it.each([',', ';', '/', ' | ', ' • '])(
+    'reads ingredients that are separated by %j',
+    (separator) => {
+      expect(parseRecipeText(BASE_TEXT.replaceAll('\n', separator)).lines).toEqual(BASE_LINES);
+    },
+  );
 
   it('reads ingredients that share one line', () => {
     const text =

@@ -137,6 +137,8 @@ describe('names', () => {
     '6 Tile Kaolin',
     'Kentucky OM 4 Ball Clay',
     'Mason 6600',
+    'Mason 6600 Black Stain',
+    'Minspar 200 Feldspar',
     '325 mesh Silica',
     'Silica, 200 mesh',
     'Neph Sy A270',
@@ -188,6 +190,10 @@ describe('units', () => {
     ['Feldspar 1500g\nSilica 500 grams', 1500, 500],
     ['Feldspar 1,500 g\nSilica 500 g', 1500, 500],
     ['Feldspar 1\u202f500 g\nSilica 500 g', 1500, 500],
+    ['Feldspar 1’500 g\nSilica 500 g', 1500, 500],
+    ['Feldspar　１５００\nSilica　５００', 1500, 500],
+    ['Feldspar 1.500 g\nSilica 499,5 g', 1500, 499.5],
+    ['Feldspar\t2 025,5\nSilica\t1 475', 2025.5, 1475],
     ['Feldspar 1,5 kg\nSilica 500 g', 1500, 500],
     ['Feldspar 1,500\nSilica 500', 1500, 500],
     ['Feldspar 1,125 g\nSilica 12,5 g', 1.125, 12.5],
@@ -200,6 +206,14 @@ describe('units', () => {
       buildBaseLine('Feldspar', feldsparG, 'g'),
       buildBaseLine('Silica', silicaG, 'g'),
     ]);
+  });
+
+  it('does not take the number format of grams from a percentage', () => {
+    expect(parseRecipeText('Feldspar 1,500 g\nCobalt 0,5%').lines[0].amount).toBe(1500);
+  });
+
+  it('reads three digits after a comma as decimals among percentages', () => {
+    expect(parseRecipeText(`${BASE_TEXT}\n+ Cobalt 1,125`).lines.at(-1).amount).toBe(1.125);
   });
 
   it('reads a percentage among grams as an additive', () => {
@@ -220,6 +234,7 @@ describe('units', () => {
 
 describe('additives', () => {
   it.each([
+    'Rutile 4\nTin 2',
     'Add: Rutile 4\nTin 2',
     'Add: Rutile 4%, Tin 2%',
     'plus 4% Rutile and 2% Tin',
@@ -233,5 +248,12 @@ describe('additives', () => {
       buildAdditive('Rutile', 4),
       buildAdditive('Tin', 2),
     ]);
+  });
+
+  it.each([
+    ['the total includes it', `${BASE_TEXT}\nBentonite 0.4\nTotal 100.4`],
+    ['it completes 100', 'Feldspar 69.6\nSilica 30\nBentonite 0.4'],
+  ])('keeps bentonite in the base if %s', (_reason, text) => {
+    expect(parseRecipeText(text).lines.at(-1)).toEqual(buildBaseLine('Bentonite', 0.4));
   });
 });

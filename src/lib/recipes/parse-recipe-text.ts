@@ -10,7 +10,7 @@ import { classifyLines, findFixedRole, type ClassifiedLine } from './text/classi
 import { findConePhrase, isConeLabel } from './text/cone-text';
 import { readSections } from './text/read-sections';
 import { readTitle } from './text/read-title';
-import { resolveBaseUnit, toRecipeLine } from './text/resolve-units';
+import { removeAmbiguousRows, resolveBaseUnit, toRecipeLine } from './text/resolve-units';
 import { toSourceLine, toSourceLines } from './text/source-lines';
 import { isKnownMaterial, isPlausibleIngredient } from './text/vocabulary';
 
@@ -92,9 +92,10 @@ function hasOtherCone({ content }: ClassifiedLine, { minCone, maxCone }: ConeRan
 }
 
 function readIngredients(lines: ClassifiedLine[]): Reading<RecipeLine[]> {
-  const { rows, structureLines } = readSections(lines);
+  const sections = readSections(lines);
+  const rows = removeAmbiguousRows(sections.rows);
   const baseUnit = resolveBaseUnit(rows);
-  const reading: Reading<RecipeLine[]> = { value: [], sources: structureLines };
+  const reading: Reading<RecipeLine[]> = { value: [], sources: sections.structureLines };
   for (const row of rows) {
     const recipeLine = toRecipeLine(row, baseUnit);
     if (!recipeLine) continue;

@@ -10,7 +10,7 @@ import {
   type TableHeader,
   type WrittenRow,
 } from './table-row';
-import { isPlausibleIngredient } from './vocabulary';
+import { isKnownAdditive, isKnownMaterial, isPlausibleIngredient } from './vocabulary';
 import { readAmount } from './written-amount';
 
 export type Section = 'base' | 'additives';
@@ -30,12 +30,12 @@ interface Layout extends SpacedLayout {
 const BASE_HEADING =
   /^(?:ingredients?|(?:raw )?materials|recipe|base(?: glaze| recipe| ingredients)?)$/i;
 const ADDITIVE_HEADING =
-  /^(?:(?:(?:also|and|then) )?add(?:ed)?|plus|optional|(?:(?:additives?|additions?|additional(?: ingredients| materials)?|add[- ]?(?:ins|ons)|extras|colou?rants?|opacifiers?|oxides|stains)(?:,? and | ?[&/,] ?)?)+)$/i;
+  /^(?:(?:(?:also|and|then) )?add(?:ed)?|plus|optional|(?:(?:additives?|additions?|additional(?: ingredients| materials)?|add[- ]?(?:ins|ons)|extras|colou?rants?|opacifiers?|oxides|stains|zusätze|zusatz|ajouts?|aditivos|toevoegingen)(?:,? and | ?[&/,] ?)?)+)$/i;
 const TOTAL_LABEL =
   /^(?:(?:base|batch|grand|recipe|sub)[- ]?)?totals?(?: (?:base|batch|recipe|weight|amount|with additives))*$|^(?:sum|summe|gesamt|totale|totaal)$/i;
 const NUMBERS_WITH_UNITS = /[\d.,]*\d ?(?:%|(?:grams|k?g|lbs?|parts)\b)?/gi;
 const LABELED_TEXT = /: \p{L}/u;
-const RULE_LINE = /^[\s\-–—_=*|:+,;"]*$/;
+const RULE_LINE = /^[\s\-–—_=*|:+,;"]*$|^```\w*$/;
 /** The forms in which `formatRecipeText` writes a name that would otherwise be misread. */
 const QUOTED_ROW = /^“(.+)”: ([^”]+)$/;
 export const QUOTED_NAME = /^“(.+)”$/;
@@ -93,7 +93,13 @@ function readRow(
   const row = hasAmountCell
     ? readTableRow(cells, header.titles, layout.hasBatchColumn)
     : readSpacedRow(content, layout);
-  if (!row || row.ingredient.length > MAX_NAME_LENGTH || !isPlausibleIngredient(row.ingredient))
-    return null;
+  if (!row || row.ingredient.length > MAX_NAME_LENGTH) return null;
+  if (!isPlausibleIngredient(row.ingredient) || isColorVariation(row)) return null;
   return { ...row, amount: { ...row.amount, unit: row.amount.unit ?? header.unit } };
+}
+
+/** Detects "Blue - cobalt", which is one of several alternatives. */
+function isColorVariation({ ingredient, remark = '' }: WrittenRow): boolean {
+  const [label = '', material = remark] = ingredient.split(/ [-–—] /);
+  return !isKnownMaterial(label) && isKnownAdditive(material);
 }

@@ -4,13 +4,15 @@ import { compareCones, isCone } from '@/lib/domain/cones';
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 
 /** Without the lookahead, the word "cone" would read as "c" and "one". */
-const PREFIX = String.raw`(?:\bcones?(?: range)?[ :.]*[\^Δ∆△▲]?|[\^Δ∆△▲] ?|\bc(?!one)[/.]?)`;
-const HALF = String.raw` ?½| 1/2|\.5`;
+const PREFIX = String.raw`(?:\b(?:c[oô]nes?|cono)(?: range)?[ :.]*[\^Δ∆△▲]?|[\^Δ∆△▲] ?|\bc(?!one)[/.]?)`;
+const HALF = String.raw` ?½| 1/2|\.5|(?<=5),5`;
 const CONE = String.raw`(?:o?\d{1,3}(?:${HALF})?(?!\d|\.\d| ?°)|(?:${NUMBER_WORDS.join('|')})\b)`;
 const JOINER = ' ?(?:[-–—/,~&]|to|or|and|through) ?';
+/** In "Cone 6, 10 minute hold", the second number is not a cone. */
+const QUANTITY = String.raw`(?:\d+|[a-z]+)(?:[-–]\d+)?[ -]?(?:%|(?:(?:thin |thick )?(?:coat|layer|dip)|sec(?:ond)?|min(?:ute)?|hour|hr|part|k?g|x)s?\b)`;
 const BISQUE_LABEL = '(?:bisqued?|biscuit)(?: fired?| firing)?(?: to| at|:)? (?:cone )?';
 const CONE_PHRASE = new RegExp(
-  String.raw`(up to )?(?<!${BISQUE_LABEL})${PREFIX}(${CONE}(?:${JOINER}${PREFIX}?${CONE})*)(?! bisque(?! (?:to|at|cone)\b))( and (?:up|above)|\+)?`,
+  String.raw`(up to )?(?<!${BISQUE_LABEL})${PREFIX}(${CONE}(?:${JOINER}(?!${QUANTITY})${PREFIX}?${CONE})*)(?! bisque(?! (?:to|at|cone)\b))( and (?:up|above)|\+)?`,
   'i',
 );
 const CONE_OR_PREFIX = new RegExp(`${PREFIX}|(${CONE})`, 'gi');

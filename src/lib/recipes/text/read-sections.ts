@@ -1,10 +1,11 @@
 import { MAX_RECIPE_LINE_COUNT } from '@/lib/library/limits';
 
-import { partitionLines, sumAmounts } from '../recipe-fields';
+import { sumAmounts } from '../recipe-fields';
 import type { ClassifiedLine, Section } from './classify-lines';
 import { findRepeatedListStart, findStrayRows } from './stray-rows';
-import { isKnownMaterial } from './vocabulary';
-import { resolveValue, type WrittenAmount, type WrittenUnit } from './written-amount';
+import { isStrayNumber, isTotalCorrect, readTotals } from './total-line';
+import { isKnownAdditive, isKnownMaterial } from './vocabulary';
+import { arePercentages, resolveValue, type WrittenUnit } from './written-amount';
 
 /** An ingredient whose amount is still in the unit that the text has. */
 export interface SectionRow {
@@ -21,16 +22,18 @@ export interface Sections {
   structureLines: ClassifiedLine[];
 }
 
-const OTHER_HEADING = /:\s*$|^\W*(?:for|variations?|variants?|umf|unity|analysis)\b/i;
-const TOTAL_TOLERANCE = 0.002;
+const OTHER_HEADING = /:\s*$|^\W*(?:for|or|variations?|variants?|umf|unity|analysis)\b/i;
 
 /** Assigns each row to the base or the additives. It stops at a variation or a second recipe. */
 export function readSections(lines: ClassifiedLine[]): Sections {
   const allAmounts = lines
     .flatMap((line) => (line.kind === 'row' ? line.row.amount : []))
     .slice(0, MAX_RECIPE_LINE_COUNT);
+  const impliedUnit = arePercentages(allAmounts) ? 'pct' : null;
   const strayRows = findStrayRows(lines);
   const repeatedListStart = findRepeatedListStart(lines);
+  // Up to a heading, a total or an additive marker, the text itself says where the base ends.
+  const lastMarkerIndex = lines.map(isSectionMarker).lastIndexOf(true);
   const rows: SectionRow[] = [];
   const structureLines: ClassifiedLine[] = [];
   let section: Section | 'other' = 'base';
@@ -46,41 +49,31 @@ export function readSections(lines: ClassifiedLine[]): Sections {
     } else if (line.kind === 'header' && section !== 'other') {
       structureLines.push(line);
     } else if (line.kind === 'total' && rows.length > 0) {
-      if (isTotalCorrect(line, rows, allAmounts)) structureLines.push(line);
-      if (section === 'base') section = 'additives';
+      const totals = readTotals(line.content, allAmounts);
+      if (isTotalCorrect(totals, rows)) structureLines.push(line);
+      if (section === 'base' && !isStrayNumber(totals, rows)) section = 'additives';
     } else if (line.kind === 'text' && rows.length > 0) {
       const isSubtitle =
         isBaseComplete && !isKnownMaterial(line.content) && !lines[index + 1]?.additiveMarker;
       if (startsParagraph || isSubtitle || OTHER_HEADING.test(line.text)) section = 'other';
     } else if (line.kind === 'row' && !strayRows.has(line)) {
-      if (section === 'base' && line.additiveMarker === 'word') section = 'additives';
-      if (isBaseComplete && startsParagraph) section = 'additives';
       if (section === 'other' || rows.length === MAX_RECIPE_LINE_COUNT) break;
+      const { ingredient, isAdditive: hasAdditiveCell = false } = line.row;
+      const { digits, unit } = line.row.amount;
+      const amount = resolveValue({ digits, unit: unit ?? impliedUnit }, allAmounts);
 
-      const { ingredient, amount: writtenAmount, isAdditive: hasAdditiveCell = false } = line.row;
-      const amount = resolveValue(writtenAmount, allAmounts);
+      const exceedsBase = sumAmounts([...rows, { amount: amount ?? 0 }]) > 100;
+      const isUnmarkedAdditive =
+        exceedsBase && index > lastMarkerIndex && isKnownAdditive(ingredient);
+      if (line.additiveMarker === 'word') section = 'additives';
+      if (isBaseComplete && (startsParagraph || isUnmarkedAdditive)) section = 'additives';
       const isAdditive = section === 'additives' || line.additiveMarker !== null || hasAdditiveCell;
-      if (amount !== null)
-        rows.push({ line, ingredient, amount, unit: writtenAmount.unit, isAdditive });
+      if (amount !== null) rows.push({ line, ingredient, amount, unit, isAdditive });
     }
   }
   return { rows, structureLines };
 }
 
-function isTotalCorrect(
-  { content }: ClassifiedLine,
-  rows: SectionRow[],
-  allAmounts: WrittenAmount[],
-): boolean {
-  const { baseLines, additiveLines } = partitionLines(rows);
-  const sums = [rows, baseLines, additiveLines].map(sumAmounts);
-  const statedTotals = (content.match(/\d+(?:[.,]\d+)*/g) ?? []).map(
-    (digits) => resolveValue({ digits, unit: null }, allAmounts) ?? 0,
-  );
-  return (
-    statedTotals.length === 0 ||
-    statedTotals.some((total) =>
-      sums.some((sum) => Math.abs(sum - total) <= total * TOTAL_TOLERANCE),
-    )
-  );
+function isSectionMarker({ kind, additiveMarker }: ClassifiedLine): boolean {
+  return kind === 'heading' || kind === 'total' || (kind === 'row' && additiveMarker !== null);
 }

@@ -4,7 +4,7 @@ import { MAX_NAME_LENGTH } from '@/lib/library/limits';
 import { QUOTED_NAME, type ClassifiedLine } from './classify-lines';
 import { findConePhrase, isConeLabel, isFiringDescription } from './cone-text';
 import { isKnownMaterial } from './vocabulary';
-import { reachesOneHundred, readAmount } from './written-amount';
+import { findBaseLength, readAmount } from './written-amount';
 
 export interface Title {
   line: ClassifiedLine;
@@ -16,8 +16,9 @@ export interface Title {
 
 const NAME_LABEL = /^[ *"]*(?:(?:recipe|glaze)(?: name)?|name|title)[ *"]*[:\t,;]/i;
 const QUOTED_CELL = /(?<=^|[,;\t])"([^"]*)"(?=$|[,;\t])/g;
-const NOT_A_TITLE =
-  /^(?:https?:|www\.|sep=|(?:notes?|source|by|author|date|description|bisqued? (?:to|at))\b|(?:hi|hey|hello)(?: \S+)?[,!])/i;
+const METADATA =
+  /^(?:https?:|www\.|sep=|\[\d|(?:notes?|source|by|author|date|posted|modified|exported|description|ingredients?|bisqued? (?:to|at))\b)/i;
+const MESSAGE_OPENING = /^(?:(?:hi|hey|hello)(?: \S+)?[,!]|(?:i|here['’]?s?|this is) )/i;
 
 /** Finds the recipe's name: a labeled line, or else the first text before the ingredients. */
 export function readTitle(lines: ClassifiedLine[]): Title | null {
@@ -45,8 +46,7 @@ export function readTitle(lines: ClassifiedLine[]): Title | null {
 
 function findTitleLine(lines: ClassifiedLine[]): ClassifiedLine | undefined {
   const candidates = lines.filter(
-    ({ kind, content }) =>
-      kind === 'row' || (kind === 'text' && content !== '' && !NOT_A_TITLE.test(content)),
+    ({ kind, content }) => kind === 'row' || (kind === 'text' && isPlausibleTitle(content)),
   );
   const [first] = candidates;
   const labeledLine = candidates.find(({ text }) => NAME_LABEL.test(text));
@@ -56,6 +56,10 @@ function findTitleLine(lines: ClassifiedLine[]): ClassifiedLine | undefined {
     .some(({ kind }) => kind === 'heading' || kind === 'header');
   const isTitle = first.kind === 'row' ? isNumberedTitle(first, lines) : !isUnreadRow(first);
   return isTitle && !isUnderHeading ? first : undefined;
+}
+
+function isPlausibleTitle(content: string): boolean {
+  return content !== '' && !METADATA.test(content) && !MESSAGE_OPENING.test(content);
 }
 
 function isUnreadRow({ cells, content }: ClassifiedLine): boolean {
@@ -68,11 +72,12 @@ function isUnreadRow({ cells, content }: ClassifiedLine): boolean {
 function isNumberedTitle(line: ClassifiedLine, lines: ClassifiedLine[]): boolean {
   const rows = lines.flatMap((other) => (other.kind === 'row' ? other.row : []));
   const [first, ...others] = rows;
-  if (!first || first.amount.unit !== null || others.length === 0) return false;
+  if (!first || first.amount.unit !== null) return false;
+  if (others.length === 0) return !isKnownMaterial(first.ingredient);
 
   const amounts = rows.map(({ amount }) => amount);
-  const isRestComplete = reachesOneHundred(amounts.slice(1));
-  if (reachesOneHundred(amounts) && !isRestComplete) return false;
+  const isRestComplete = findBaseLength(amounts.slice(1)) !== null;
+  if (findBaseLength(amounts) !== null && !isRestComplete) return false;
   if (isSetApart(lines.slice(lines.indexOf(line) + 1))) return true;
   if (isKnownMaterial(first.ingredient) || line.cells.filter(Boolean).length > 1) return false;
   return isRestComplete || others.every((row) => isKnownMaterial(row.ingredient));

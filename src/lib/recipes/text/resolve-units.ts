@@ -4,10 +4,33 @@ import { UNITS } from '@/lib/measurements/measurement-units';
 
 import { isAmountInRange, partitionLines, sumAmounts } from '../recipe-fields';
 import type { SectionRow } from './read-sections';
+import type { WrittenUnit } from './written-amount';
 
 const MAX_PERCENT_TOTAL = 200;
 const PERCENT_TOTAL_TOLERANCE = 10;
 const CONVERTED_FRACTION_DIGITS = 2;
+
+/**
+ * Removes the `rows` whose unit is ambiguous: a bare number among pounds, ounces or kilograms, a bare
+ * number after a percentage among grams, and a weight among parts.
+ */
+export function removeAmbiguousRows(rows: SectionRow[]): SectionRow[] {
+  const units = rows.map((row) => row.unit);
+  const firstUnit = partitionLines(rows).baseLines.find((row) => row.unit !== null)?.unit ?? null;
+  return rows.filter(({ unit }, index) => {
+    if (unit !== null) return firstUnit !== 'parts' || unit === 'parts' || unit === 'pct';
+    const previousUnit = units.slice(0, index).filter(Boolean).at(-1) ?? firstUnit;
+    return previousUnit === 'pct' ? !isWeightUnit(firstUnit) : !isLargeWeightUnit(previousUnit);
+  });
+}
+
+function isWeightUnit(unit: WrittenUnit | null): boolean {
+  return unit === 'g' || isLargeWeightUnit(unit);
+}
+
+function isLargeWeightUnit(unit: WrittenUnit | null): boolean {
+  return unit === 'kg' || unit === 'lb' || unit === 'oz';
+}
 
 /** Returns the unit that the base lines share. Without a written unit, their total decides. */
 export function resolveBaseUnit(rows: SectionRow[]): RecipeUnit {

@@ -18,15 +18,18 @@ export interface SourceLine {
 /** A longer line is prose. Skipping it bounds the time that the patterns take. */
 const MAX_LINE_LENGTH = 400;
 
-const INVISIBLE_CHARACTERS =
-  /[\u00ad\u200b\u200e\u200f\u2060\ufe0f\ufeff]|(?<=\d)[\u2009\u202f](?=\d{3})/g;
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060\ufe0f\ufeff]/g;
+const THOUSANDS_SEPARATORS = /(?<=\d)[\u2009\u202f'’](?=\d{3})/g;
+/** A plain space groups thousands only if the number is a whole cell, as in "1 250,5". */
+const SPACE_GROUPED_CELL = /^(\d{1,2}) (\d{3}(?:[.,]\d+)?(?: ?g)?)$/;
+const FULL_WIDTH_NUMERALS = /[０-９．：＋]+/g;
 const LIST_MARKUP =
-  /^\s*(?:#+ |[-*•·‣–—>](?: ?\[[ x]\])?|(?![➕△▲])\p{So}+|\d{1,2}[.)](?=\s))\s*/iu;
+  /^\s*(?:#+ |>[> ]*|[-*•·‣–—](?: ?\[[ x]\])?|(?![➕△▲])\p{So}+|\d{1,2}[.)](?=\s))\s*/iu;
 const ADDITIVE_WORD =
   /^ *(?:(?:also |then |and )?add\b:?|plus\b:?|(?:additives?|additions?|colou?rants?):)\s*(?=.*\d)/i;
 const ADDITIVE_SIGN = /^ *[+➕]\s*|(?<=[\s;])\+(?=[\d.,]+ ?%?$)| ?\((?:additive|addition|add)\)/i;
 const LEADER = /\s*(?:[.…]{2,}|…|(?: \.){2,}(?= )|[_·-]{2,}|:(?=\s)|(?<!\d):(?=\.?\d)|=)\s*| {2,}/;
-const LIST_SEPARATOR = /[,;] | \/ | and | (?=\+)/;
+const LIST_SEPARATOR = /[,;] |(?<=[\d%])[,;/](?=\p{L})| [/|•] | and | (?=\+)/u;
 
 /** Converts `textLines` to one line for each ingredient, however the text distributes them. */
 export function toSourceLines(textLines: string[]): SourceLine[] {
@@ -41,6 +44,8 @@ export function toSourceLine(text: string, delimiter = '\t'): SourceLine {
   const plainText = text
     .trimEnd()
     .replace(INVISIBLE_CHARACTERS, '')
+    .replace(THOUSANDS_SEPARATORS, '')
+    .replace(FULL_WIDTH_NUMERALS, (numerals) => numerals.normalize('NFKC'))
     .replace(/[^\S\t]/g, ' ')
     .replace(/ {3,}/g, '  ')
     .replace(/\*\*/g, '')
@@ -83,7 +88,7 @@ function parseCells(text: string, delimiter: string): string[] {
 
 function splitCells(text: string, delimiter: string): string[] {
   const cells = text.includes(delimiter)
-    ? parseCells(text, delimiter)
+    ? parseCells(text, delimiter).map((cell) => cell.replace(SPACE_GROUPED_CELL, '$1$2'))
     : splitAtLeaders(text.trim());
   return cells.map((cell) => cell.replace(/\s+/g, ' ').trim().replace(/ ?:$/, ''));
 }

@@ -1,6 +1,6 @@
 // Reads rows that only spaces divide, where a number can belong to the name or be an amount.
 import type { WrittenRow } from './table-row';
-import { isPlausibleIngredient } from './vocabulary';
+import { isKnownMaterial, isPlausibleIngredient } from './vocabulary';
 import {
   areProportional,
   readAmount,
@@ -18,7 +18,9 @@ export interface SpacedLayout {
 const TRAILING_PARENTHESES = /^(.*) \(([^()]*)\)$/;
 /** A mesh size or a product code. A shorter number can be a range's start or a thousands group. */
 const NAME_NUMBER = /^[1-9]\d{2,}$/;
-const EMBEDDED_AMOUNT = /\d ?%|(?:^| )\d+[.,]\d|\p{L} \d{1,2},? (?!mesh)\p{L}/iu;
+const EMBEDDED_AMOUNT = /\d ?%|(?:^| )(?:\d+[.,]\d|\d+ ?g |\d{1,2}[,;/ ]+\p{L})/iu;
+const NUMBERED_NAME =
+  /\([^()]*\)|\b(?:om|tile|no|minspar|frit|ferro|mason) \d+|\b\d+ (?:mesh|tile)/gi;
 
 /** Returns the layout that most of `contents` have. */
 export function detectSpacedLayout(contents: string[]): SpacedLayout {
@@ -50,9 +52,10 @@ export function readSpacedRow(content: string, layout: SpacedLayout): WrittenRow
   return { ...row, ingredient: `${row.ingredient}${suffix}` };
 }
 
-/** Detects "Silica 30 Whiting", which is the start of two ingredients. */
+/** Detects "Silica 30 Whiting" and "Silica 300 Whiting", which are the start of two ingredients. */
 function hasEmbeddedAmount(name: string): boolean {
-  return EMBEDDED_AMOUNT.test(name.replace(/\([^()]*\)|\b(?:om|tile|no) \d+/gi, ''));
+  const text = name.replace(NUMBERED_NAME, '');
+  return EMBEDDED_AMOUNT.test(text) || text.split(/ \d+\b/).filter(isKnownMaterial).length > 1;
 }
 
 /** Separates "(325 mesh)" from the end of `content`. An amount in parentheses is a batch column. */

@@ -1,6 +1,6 @@
 import type { ClassifiedLine } from './classify-lines';
 import { isKnownMaterial } from './vocabulary';
-import { reachesOneHundred } from './written-amount';
+import { findBaseLength } from './written-amount';
 
 const MIN_UNFAMILIAR_LIST_LENGTH = 3;
 const MIN_REPEATED_NAME_COUNT = 2;
@@ -47,15 +47,14 @@ export function findRepeatedListStart(lines: ClassifiedLine[]): ClassifiedLine |
 function findTrailingRemarks({ lines }: RowGroup): RowLine[] {
   const lastIngredientIndex = lines.map(hasIngredientEvidence).lastIndexOf(true);
   if (lastIngredientIndex < 0) return [];
+  const amounts = lines.map(({ row }) => row.amount);
+  const baseLength = findBaseLength(amounts) ?? lines.length;
+  const firstUnitlessIndex = amounts.findIndex(({ unit }) => unit === null);
   const remarkIndex = lines.findIndex(({ text, row }, index) => {
     const isTableRow = /[\t|]/.test(text.trim());
     if (index <= lastIngredientIndex || isTableRow || /\D/.test(row.amount.digits)) return false;
-    const previousAmounts = lines.slice(0, index).map((line) => line.row.amount);
-    return (
-      YEAR.test(row.amount.digits) ||
-      reachesOneHundred(previousAmounts) ||
-      (index > 1 && previousAmounts.every(({ unit }) => unit !== null))
-    );
+    const followsRowsWithUnits = index > 1 && index === firstUnitlessIndex;
+    return YEAR.test(row.amount.digits) || index >= baseLength || followsRowsWithUnits;
   });
   return remarkIndex < 0 ? [] : lines.slice(remarkIndex);
 }

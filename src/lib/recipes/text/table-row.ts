@@ -30,6 +30,7 @@ const UNIT_TITLE = /^units?$/i;
 /** Potters often name a frit by its number alone. */
 const FRIT_NUMBER = /^3\d{3}$/;
 const AFFIRMATIVE = /^(?:yes|y|true|x|1)$/i;
+const SECTION_CELL = /^(?:base|additive|addition|add|colou?rant)$/i;
 const NO_REMARK = /^(?:base|-|)$/i;
 
 /** Reads a line such as "Material, Amount, Batch". */
@@ -118,7 +119,8 @@ function findNameIndex(cells: string[], titles: string[]): number {
   const titleIndex = titles.findIndex((title) => NAME_TITLE.test(title));
   if (cells.length === titles.length && cells[titleIndex]) return titleIndex;
   const index = cells.findIndex(
-    (cell) => /\p{L}/u.test(cell) && !readAmount(cell) && !readUnit(cell),
+    (cell) =>
+      /\p{L}/u.test(cell) && !readAmount(cell) && !readUnit(cell) && !SECTION_CELL.test(cell),
   );
   return index >= 0 ? index : cells.findIndex((cell) => FRIT_NUMBER.test(cell));
 }

@@ -13,7 +13,7 @@ export interface WrittenAmount {
 const UNIT_PATTERNS: [WrittenUnit, string][] = [
   ['pct', '%|％|percent(?:age)?|pct'],
   ['parts', 'parts?'],
-  ['g', 'grams?|gms?|gr?'],
+  ['g', 'gram(?:s|m|mes?)?|gms?|gr?'],
   ['kg', 'kilos?|kgs?'],
   ['lb', 'pounds?|lbs?'],
   ['oz', 'ounces?|oz'],
@@ -33,6 +33,7 @@ const TRAILING_AMOUNT = new RegExp(`(?:,? | [-–—] |(?<=\\p{L}{2})[-–—])$
 const MAX_RATIO_SPREAD = 1.1;
 const MAX_COLUMN_COUNT = 8;
 const POSSIBLE_THOUSANDS = /^[1-9]\d{0,2}([.,])\d{3}$/;
+const DECIMAL_COMMA = /,\d{1,2}$/;
 
 export function readUnit(text: string): WrittenUnit | null {
   return UNIT_MATCHERS.find(({ matcher }) => matcher.test(text))?.unit ?? null;
@@ -69,8 +70,12 @@ export function splitTrailingAmounts(text: string): { rest: string; amounts: Wri
  * thousands separator is decided from `allAmounts`, the amounts of the same recipe.
  */
 export function resolveValue(amount: WrittenAmount, allAmounts: WrittenAmount[]): number | null {
-  const parseDigits = hasDecimalSeparator(amount, allAmounts) ? parseNumber : parseGroupedNumber;
-  const result = parseDigits(amount.digits);
+  const { digits } = amount;
+  const hasThousandsPoint =
+    POSSIBLE_THOUSANDS.test(digits) && allAmounts.some((other) => DECIMAL_COMMA.test(other.digits));
+  const result = hasDecimalSeparator(amount, allAmounts)
+    ? parseNumber(digits)
+    : parseGroupedNumber(hasThousandsPoint ? digits.replace('.', '') : digits);
   return result.ok ? result.value : null;
 }
 
@@ -83,13 +88,19 @@ export function areProportional(rows: WrittenAmount[][]): boolean {
   return Math.max(...ratios) / Math.min(...ratios) <= MAX_RATIO_SPREAD;
 }
 
-/** Returns true if the first few `amounts` total 100, as a complete base does. */
-export function reachesOneHundred(amounts: WrittenAmount[]): boolean {
+/** Returns the number of leading `amounts` that total 100, or null if the running total skips 100. */
+export function findBaseLength(amounts: WrittenAmount[]): number | null {
   let total = 0;
-  return amounts.some((amount) => {
+  for (const [index, amount] of amounts.entries()) {
     total += resolveValue(amount, [amount]) ?? 0;
-    return Math.round(total) === 100;
-  });
+    if (Math.round(total) === 100) return index + 1;
+  }
+  return null;
+}
+
+/** Returns true if `amounts` read as a base of 100 and its additives. "1,125" among them is 1.125. */
+export function arePercentages(amounts: WrittenAmount[]): boolean {
+  return findBaseLength(amounts) !== null && !amounts.some(({ digits }) => /^\d{3}/.test(digits));
 }
 
 function hasDecimalSeparator(
@@ -99,7 +110,10 @@ function hasDecimalSeparator(
   const separator = POSSIBLE_THOUSANDS.exec(digits)?.[1];
   if (separator === undefined) return false;
   if (unit !== null && unit !== 'g') return true;
-  const peers = allAmounts.filter((other) => /([.,])\d+$/.exec(other.digits)?.[1] === separator);
+  const peers = allAmounts
+    .filter((other) => /([.,])\d+$/.exec(other.digits)?.[1] === separator)
+    // "0.5%" is often added to a list of weights that was written in another number format.
+    .filter((other) => unit !== 'g' || other.unit !== 'pct');
   // If every amount has three more digits, the proportions are the same in both readings.
   if (unit === null && peers.length === allAmounts.length) return true;
   return peers.some(
