@@ -193,11 +193,11 @@ describe('pasting', () => {
     });
   });
 
-  it('reads a recipe that was pasted into Notes', async () => {
-    await renderApp(app, '/recipes/new');
-    await fillField('Notes', 'Blue\nSilica 60\nEPK 40\nApply thickly.');
+  it('takes the recipe in a text field when the clipboard is empty or denied', async () => {
+    await pasteText('');
+    await fillField('Recipe text', 'Blue\nSilica 60\nEPK 40\nApply thickly.');
 
-    await pressButton(/Use the recipe in Notes/);
+    await pressButton('Use this recipe');
 
     expect(await saveAndReadRecipe()).toMatchObject({
       name: 'Blue',
@@ -226,10 +226,14 @@ describe('pasting', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
-  it('says that an empty clipboard has nothing to paste', async () => {
-    await pasteText('');
+  it('offers the text field when reading the clipboard fails', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    getStringAsync.mockRejectedValue(new Error('clipboard unavailable'));
+    await renderApp(app, '/recipes/new');
 
-    expect(await screen.findByText(/nothing to paste/)).toBeOnTheScreen();
+    await pressButton(/Paste a recipe/);
+
+    expect(await screen.findByLabelText('Recipe text')).toBeOnTheScreen();
   });
 
   it('refuses 20,001 characters with a message', async () => {

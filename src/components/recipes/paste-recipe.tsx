@@ -1,21 +1,23 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { isBlankLine, type RecipeForm } from '@/lib/recipes/recipe-form';
 import { usePasteRecipe } from '@/lib/recipes/use-paste-recipe';
+import { useReadClipboard } from '@/lib/recipes/use-read-clipboard';
 
+import { PasteSheet } from './paste-sheet';
 import { PasteSummary } from './paste-summary';
 
-/** Fills `form` from the clipboard or from text in its Notes field, and says what to review. */
+/** Fills `form` from the clipboard, or else from a text field, and says what to review. */
 export function PasteRecipe({ form }: { form: RecipeForm }): ReactNode {
-  const [baseLines, additiveLines, notes] = useWatch({
-    control: form.control,
-    name: ['baseLines', 'additiveLines', 'notes'],
+  const lines = useWatch({ control: form.control, name: ['baseLines', 'additiveLines'] }).flat();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { analysis, pasteText } = usePasteRecipe(form, () => setIsSheetOpen(false));
+  const clipboardMutation = useReadClipboard((text) => {
+    if (text.trim() === '') setIsSheetOpen(true);
+    else pasteText(text);
   });
-  const { analysis, isPending, pasteFrom } = usePasteRecipe(form);
-  const hasIngredients = ![...baseLines, ...additiveLines].every(isBlankLine);
-  const notesResembleList = notes.split('\n').filter((line) => /\d/.test(line)).length > 1;
 
   return (
     <>
@@ -24,26 +26,17 @@ export function PasteRecipe({ form }: { form: RecipeForm }): ReactNode {
           icon="clipboard-outline"
           title="Paste a recipe"
           subtitle={
-            hasIngredients
-              ? 'Replaces the ingredients below.'
-              : 'Copy it from a website, a spreadsheet or your notes, then tap here.'
+            lines.every(isBlankLine)
+              ? 'Copy it from a website, a spreadsheet or your notes, then tap here.'
+              : 'Replaces the ingredients below.'
           }
           trailing={null}
-          disabled={isPending}
-          onPress={() => pasteFrom('clipboard')}
+          disabled={clipboardMutation.isPending}
+          onPress={() => clipboardMutation.mutate()}
         />
-        {!hasIngredients && notesResembleList && (
-          <ListRow
-            icon="document-text-outline"
-            title="Use the recipe in Notes"
-            subtitle="Turns that text into ingredients."
-            trailing={null}
-            disabled={isPending}
-            onPress={() => pasteFrom('notes')}
-          />
-        )}
       </ListGroup>
       {analysis && <PasteSummary {...analysis} />}
+      {isSheetOpen && <PasteSheet onSubmit={pasteText} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

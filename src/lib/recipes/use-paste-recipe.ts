@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 
 import { UserError } from '@/lib/errors/user-error';
@@ -7,9 +6,6 @@ import { showToast } from '@/lib/feedback/toast';
 
 import { analyzeRecipeText, type RecipeTextAnalysis } from './parse-recipe-text';
 import { mergePastedRecipe, type RecipeForm, type RecipeFormValues } from './recipe-form';
-
-/** The Notes field takes a system paste, which needs no clipboard permission. */
-type PasteSource = 'clipboard' | 'notes';
 
 interface Paste {
   analysis: RecipeTextAnalysis;
@@ -22,32 +18,24 @@ interface Paste {
 interface PasteControls {
   /** Of the latest paste, unless it was undone. */
   analysis: RecipeTextAnalysis | undefined;
-  isPending: boolean;
-  pasteFrom: (source: PasteSource) => void;
+  pasteText: (text: string) => void;
 }
 
 /** Fills `form` from recipe text, with Undo. A paste that was not edited is replaced entirely. */
-export function usePasteRecipe(form: RecipeForm): PasteControls {
+export function usePasteRecipe(form: RecipeForm, onPasted: () => void): PasteControls {
   const [lastPaste, setLastPaste] = useState<Paste>();
 
-  async function analyzeSource(source: PasteSource): Promise<RecipeTextAnalysis> {
-    const text = source === 'notes' ? form.getValues('notes') : await getStringAsync();
-    if (text.trim() !== '') return analyzeRecipeText(text);
-    throw new UserError(
-      `source ${source} has no text`,
-      'There’s nothing to paste. Copy a recipe and allow pasting, or paste it into Notes.',
-    );
-  }
-
-  function fillForm(analysis: RecipeTextAnalysis, source: PasteSource): void {
+  function fillForm(analysis: RecipeTextAnalysis): void {
     const previousValues = form.getValues();
-    const typedValues = getTypedValues(previousValues, source, lastPaste);
+    const isUnedited = lastPaste?.resultJson === JSON.stringify(previousValues);
+    const typedValues = isUnedited ? lastPaste.typedValues : previousValues;
     form.reset(mergePastedRecipe(typedValues, analysis.recipe), { keepDefaultValues: true });
     setLastPaste({ analysis, typedValues, resultJson: JSON.stringify(form.getValues()) });
     showToast({
       message: 'Pasted',
       action: { label: 'Undo', onPress: () => undoPaste(previousValues) },
     });
+    onPasted();
   }
 
   function undoPaste(previousValues: RecipeFormValues): void {
@@ -55,22 +43,12 @@ export function usePasteRecipe(form: RecipeForm): PasteControls {
     setLastPaste(undefined);
   }
 
-  const { isPending, mutate } = useMutation({
-    mutationFn: analyzeSource,
+  const { mutate } = useMutation({
+    mutationFn: async (text: string) => analyzeRecipeText(text),
     onSuccess: fillForm,
     onError: showPasteError,
   });
-  return { analysis: lastPaste?.analysis, isPending, pasteFrom: mutate };
-}
-
-/** Returns the part of `values` that a paste from `source` keeps. */
-function getTypedValues(
-  values: RecipeFormValues,
-  source: PasteSource,
-  lastPaste: Paste | undefined,
-): RecipeFormValues {
-  if (source === 'notes') return { ...values, notes: '' };
-  return lastPaste?.resultJson === JSON.stringify(values) ? lastPaste.typedValues : values;
+  return { analysis: lastPaste?.analysis, pasteText: mutate };
 }
 
 function showPasteError(error: Error): void {
