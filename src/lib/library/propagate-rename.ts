@@ -1,13 +1,13 @@
-import { inArray } from 'drizzle-orm';
+import { and, inArray, isNull } from 'drizzle-orm';
 
 import type { Executor } from '@/lib/database/database';
-import { decorationLayers, pieces } from '@/lib/database/schema';
+import { decorationLayers, pieceIndex, pieces } from '@/lib/database/schema';
 import { reindexPieces } from '@/lib/piece-index/reindex-pieces';
 
 import { findChoicesByName, type LibraryReference } from './choices';
 import type { MaterialRole } from './library-sql';
 import { listLinkedPieceIds } from './linked-pieces';
-import { readNameKeys, selectTypedClayPieceIds, selectTypedLayers, type NameKeys } from './usage';
+import { readNameKeys, selectTypedLayers, type NameKeys } from './usage';
 
 /**
  * Gives the new name of `reference` to the pieces that use it. A piece on which one of `previousKeys`
@@ -39,7 +39,11 @@ export async function propagateRename(
     .update(decorationLayers)
     .set({ ...layerLink, materialText: null })
     .where(inArray(decorationLayers.id, layerIds));
-  const pieceIds = selectTypedClayPieceIds(await listUnmatchedKeys('clay'));
+  const clayKeys = await listUnmatchedKeys('clay');
+  const pieceIds = transaction
+    .select({ id: pieceIndex.pieceId })
+    .from(pieceIndex)
+    .where(and(inArray(pieceIndex.clayKey, clayKeys), isNull(pieceIndex.clayBodyId)));
   await transaction
     .update(pieces)
     .set({ clayBodyId: id, clayBodyText: null })

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/sqlite-core';
 
 import type { Database, Executor } from '@/lib/database/database';
@@ -30,24 +30,30 @@ export async function readNameKeys(executor: Executor, id: string): Promise<Name
   return { clay: await readRoleKeys('clay'), layer: await readRoleKeys('layer') };
 }
 
-/** A subquery for the ids of the pieces that use `reference`, picked or typed. An id can repeat. */
-export function selectUsingPieceIds(reference: LibraryReference, nameKeys: NameKeys): SQL {
-  const builder = new QueryBuilder();
-  const pickedLayers = builder
+/** Matches the `pieceIndex` rows of the pieces that use `reference`, picked or typed. */
+export function usesRecord(reference: LibraryReference, nameKeys: NameKeys): SQL | undefined {
+  const pickedLayers = new QueryBuilder()
     .select({ id: decorationLayers.pieceId })
     .from(decorationLayers)
     .where(isLayerLinkedTo(reference));
-  const pickedClays = builder
+  return or(
+    usesClay(reference.id, nameKeys.clay),
+    inArray(pieceIndex.pieceId, pickedLayers),
+    inArray(pieceIndex.pieceId, selectTypedLayers('pieceId', nameKeys.layer)),
+  );
+}
+
+function usesClay(id: string, nameKeys: string[]): SQL | undefined {
+  // A piece has the same `clayKey` for a picked clay as for its typed name, so one index finds both.
+  if (nameKeys.length > 0) {
+    const isPickedOrTyped = or(eq(pieceIndex.clayBodyId, id), isNull(pieceIndex.clayBodyId));
+    return and(inArray(pieceIndex.clayKey, nameKeys), isPickedOrTyped);
+  }
+  const pickedIds = new QueryBuilder()
     .select({ id: pieces.id })
     .from(pieces)
-    .where(eq(pieces.clayBodyId, reference.id));
-  const typedLayers = selectTypedLayers('pieceId', nameKeys.layer);
-  const typedClays = selectTypedClayPieceIds(nameKeys.clay);
-  // `union` would sort each part, and SQLite then prefers a table scan to the key's index.
-  return sql`(
-    select * from ${pickedClays} union all select * from ${typedClays}
-    union all select * from ${pickedLayers} union all select * from ${typedLayers}
-  )`;
+    .where(eq(pieces.clayBodyId, id));
+  return inArray(pieceIndex.pieceId, pickedIds);
 }
 
 /** A subquery for `columnName` of the layers on which one of `nameKeys` was typed. */
@@ -65,26 +71,9 @@ export function selectTypedLayers(columnName: 'layerId' | 'pieceId', nameKeys: s
   return sql`${query}`;
 }
 
-/** A subquery for the ids of the pieces on which one of `nameKeys` was typed as the clay body. */
-export function selectTypedClayPieceIds(nameKeys: string[]): SQL {
-  const query = new QueryBuilder()
-    .select({ id: pieces.id })
-    .from(pieceIndex)
-    // A cross join fixes the join order, so that SQLite starts from the key.
-    .crossJoin(pieces)
-    .where(
-      and(
-        inArray(pieceIndex.clayKey, nameKeys),
-        eq(pieces.id, pieceIndex.pieceId),
-        isNull(pieces.clayBodyId),
-      ),
-    );
-  return sql`${query}`;
-}
-
 export function countUsingPieces(database: Database, reference: LibraryReference): Promise<number> {
   return database.runQuery(async (executor) => {
-    const pieceIds = selectUsingPieceIds(reference, await readNameKeys(executor, reference.id));
-    return executor.$count(pieces, inArray(pieces.id, pieceIds));
+    const nameKeys = await readNameKeys(executor, reference.id);
+    return executor.$count(pieceIndex, usesRecord(reference, nameKeys));
   });
 }

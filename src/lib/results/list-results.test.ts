@@ -64,6 +64,13 @@ describe('listResults', () => {
     expect((await getResults(clay)).map(({ title }) => title).sort()).toEqual(['Picked', 'Typed']);
   });
 
+  it('lists the picked uses of a clay that has no name', async () => {
+    const clay = await createTestMaterial(database, { product: null, type: 'clay' });
+    const piece = await createTestPiece(database, { clayBodyId: clay.id });
+
+    expect(await getResults(clay)).toMatchObject([{ id: piece.id }]);
+  });
+
   it('lists a piece once if two of its layers use the material', async () => {
     await createLayeredPiece({}, [{ materialId: glaze.id }, { materialText: 'Celadon' }]);
 

@@ -1,4 +1,4 @@
-import { desc, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { desc, eq, getTableColumns } from 'drizzle-orm';
 
 import { groupByKey } from '@/lib/collections/arrays';
 import { isOneOf } from '@/lib/database/conditions';
@@ -15,7 +15,7 @@ import {
 } from '@/lib/database/schema';
 import type { LibraryReference } from '@/lib/library/choices';
 import { readOffsetPage, type OffsetPage } from '@/lib/library/offset-page';
-import { readNameKeys, selectUsingPieceIds } from '@/lib/library/usage';
+import { readNameKeys, usesRecord } from '@/lib/library/usage';
 import type { NamedLayer } from '@/lib/pieces/layers/layer-fields';
 import { effectiveCoverId } from '@/lib/pieces/piece-cover';
 
@@ -57,7 +57,7 @@ export function listResults(
     const idQuery = executor
       .select({ id: pieceIndex.pieceId })
       .from(pieceIndex)
-      .where(inArray(pieceIndex.pieceId, selectUsingPieceIds(reference, nameKeys)))
+      .where(usesRecord(reference, nameKeys))
       .orderBy(...RESULT_ORDER);
     const page = await readOffsetPage(idQuery, cursor);
     const pieceIds = page.items.map((row) => row.id);
