@@ -27,6 +27,16 @@ describe('clay body field', () => {
     expect(await readRows(pieces)).toMatchObject([{ clayBodyId: clay.id, clayBodyText: null }]);
   });
 
+  it('shows the brands of two suggested clays with the same name', async () => {
+    await createTestMaterial(app.database, { brand: 'Laguna', product: 'Buff', type: 'clay' });
+    await createTestMaterial(app.database, { brand: 'Standard', product: 'Buff', type: 'clay' });
+
+    await renderApp(app, '/pieces/new');
+
+    expect(await screen.findByRole('radio', { name: 'Laguna Buff' })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Standard Buff' })).toBeOnTheScreen();
+  });
+
   it('turns a picked clay into typed text when its name is edited', async () => {
     await createTestMaterial(app.database, { product: 'Buff', type: 'clay' });
     await renderApp(app, '/pieces/new');

@@ -10,6 +10,7 @@ import type { LibraryChoice } from '@/lib/library/choices';
 import { describeChoice } from '@/lib/library/describe-choice';
 import type { MaterialRole } from '@/lib/library/library-sql';
 import { MAX_NAME_LENGTH } from '@/lib/library/limits';
+import { getSuggestionLabel } from '@/lib/library/suggestions';
 import { useChoice, useSuggestions } from '@/lib/library/use-choices';
 import { useSaveTypedName } from '@/lib/materials/use-save-typed-name';
 import { joinDetails } from '@/lib/text/format-text';
@@ -87,7 +88,7 @@ export function LibraryPickerField({
           <Chip
             key={choice?.id ?? name}
             role="radio"
-            label={name}
+            label={getSuggestionLabel({ name, choice }, suggestions.items)}
             isSelected={choice ? choice.id === pickedId : name === typedName}
             onPress={() => (choice ? pickChoice(choice) : onType(name))}
           />

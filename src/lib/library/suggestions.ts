@@ -59,6 +59,12 @@ export function getSuggestions(
   });
 }
 
+/** Returns the name of `suggestion`, with its brand if another of `items` has the same name. */
+export function getSuggestionLabel({ name, choice }: Suggestion, items: Suggestion[]): string {
+  const sameNameItems = items.filter((item) => normalizeText(item.name) === normalizeText(name));
+  return sameNameItems.length > 1 && choice?.brand ? `${choice.brand} ${name}` : name;
+}
+
 async function readRecentSuggestions(
   executor: Executor,
   role: MaterialRole,
