@@ -2,10 +2,11 @@ import { getStringAsync } from 'expo-clipboard';
 import { screen, userEvent, within } from 'expo-router/testing-library';
 
 import { countUsingPieces } from '@/lib/library/usage';
+import { ADVANCE_THROTTLE_MS } from '@/lib/pieces/use-advance-pieces';
 import { parseRecipeText } from '@/lib/recipes/parse-recipe-text';
 import { listRecipes } from '@/lib/recipes/recipes';
 import { fillField, pressButton, pressControl, typeText } from '@tests/support/interactions';
-import { createTestApp, renderApp, restartApp } from '@tests/support/render-app';
+import { advanceTime, createTestApp, renderApp, restartApp } from '@tests/support/render-app';
 import { buildAdditive, buildBaseLine, createTestRecipe } from '@tests/support/test-library';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
@@ -27,6 +28,8 @@ beforeEach(async () => {
 async function openLeachRecipe(subpath = '') {
   const recipe = await createTestRecipe(app.database, { name: 'Leach', lines: LEACH_LINES });
   await renderApp(app, `/recipes/${recipe.id}${subpath}`);
+  await screen.findByText('Base');
+  await advanceTime(ADVANCE_THROTTLE_MS);
   return recipe;
 }
 
@@ -67,6 +70,16 @@ describe('recipe screen', () => {
 
     await screen.findByText('Decoration layers');
     expect(await countUsingPieces(app.database, { kind: 'recipe', id })).toBe(1);
+  });
+
+  it('creates no test tile from the second tap of a double tap on Save', async () => {
+    const { id } = await openLeachRecipe();
+    await pressButton('Edit');
+
+    await pressButton('Save');
+    await pressButton('New test tile');
+
+    expect(await countUsingPieces(app.database, { kind: 'recipe', id })).toBe(0);
   });
 
   it('shares text that pastes back', async () => {

@@ -7,6 +7,7 @@ import { RecordActions } from '@/components/library/record-actions';
 import { RecordHeading } from '@/components/library/record-heading';
 import { ResultsList } from '@/components/library/results-list';
 import { MediaStrip } from '@/components/media/media-strip';
+import { useDoubleTapGuard } from '@/components/pieces/detail/use-double-tap-guard';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -25,21 +26,13 @@ export function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
   const reference: LibraryReference = { kind: 'recipe', id };
   const name = getRecipeName(recipe);
   const shareMutation = useShareRecipe();
-  const tileMutation = useCreateTestTile((pieceId) => router.navigate(`/pieces/${pieceId}`));
 
   return (
     <Screen
       header={
         <ScreenHeader title="Recipe" actions={<RecordActions {...reference} name={name} />} />
       }
-      footer={
-        <Button
-          icon="add"
-          label="New test tile"
-          isLoading={tileMutation.isPending}
-          onPress={() => tileMutation.mutate(id)}
-        />
-      }
+      footer={<TestTileButton recipeId={id} />}
     >
       <ResultsList
         reference={reference}
@@ -79,7 +72,24 @@ export function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
   );
 }
 
+function TestTileButton({ recipeId }: { recipeId: string }): ReactNode {
+  const tileMutation = useCreateTestTile((pieceId) => router.navigate(`/pieces/${pieceId}`));
+  // The editor's Save button has the same position.
+  const isTapIgnored = useDoubleTapGuard(recipeId);
+  return (
+    <View style={isTapIgnored && styles.inert}>
+      <Button
+        icon="add"
+        label="New test tile"
+        isLoading={tileMutation.isPending}
+        onPress={() => tileMutation.mutate(recipeId)}
+      />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
+  inert: { pointerEvents: 'none' },
 });
