@@ -13,12 +13,12 @@ const DEFAULT_IMAGE: StoredImage = { uri: 'file:///photo.jpg', width: 1200, heig
 
 type FakeFeedServerOptions = Partial<Pick<FakeBackend, 'readImage' | 'onCodeSent'>>;
 
-export interface FakeMember extends SignInResult {
+interface FakeMember extends SignInResult {
   /** The member's client on another device: the switches of `network` do not affect it. */
   api: FeedApi;
 }
 
-export interface FakePostFields extends Partial<Omit<NewPost, 'idempotencyKey' | 'mediaKeys'>> {
+interface FakePostFields extends Partial<Omit<NewPost, 'idempotencyKey' | 'mediaKeys'>> {
   images?: StoredImage[];
   createdAt?: string;
 }

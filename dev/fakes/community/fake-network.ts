@@ -4,7 +4,7 @@ import type { NetworkMonitor } from '@/lib/services/community-services';
 
 export type RequestMethod = Exclude<keyof FeedApi, 'getMediaSource' | 'subscribeToPosts'>;
 
-export interface RecordedCall {
+interface RecordedCall {
   method: RequestMethod;
   accountId: string | null;
 }

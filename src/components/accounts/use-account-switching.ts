@@ -29,9 +29,9 @@ export function useSwitchAccount(): (account: Account) => void {
 
   async function activateAccount(account: Account): Promise<void> {
     await accountManager.activateAccount(account.id);
-    if (account.hasAcceptedGuidelines)
+    if (account.hasAcceptedGuidelines) {
       showToast({ message: `Signed in as ${account.displayName}` });
-    else router.navigate('/account/welcome');
+    } else router.navigate('/account/welcome');
     await accountManager.refreshAccount();
   }
 

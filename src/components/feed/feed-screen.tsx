@@ -31,8 +31,9 @@ export function FeedScreen(): ReactNode {
   // A post that was just shared is queued at the top, so the user should land there.
   useEffect(() => {
     if (!isFocused) return;
-    if (queuedCount > previousQueuedCountRef.current)
+    if (queuedCount > previousQueuedCountRef.current) {
       listRef.current?.scrollToTop({ animated: false });
+    }
     previousQueuedCountRef.current = queuedCount;
   }, [queuedCount, isFocused]);
 

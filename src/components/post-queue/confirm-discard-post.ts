@@ -16,8 +16,9 @@ export function confirmDiscardPost({ postQueue, showError }: Session, postId: st
     cancelLabel: 'Keep it',
     onConfirm: () => {
       // The queue keeps sending while the dialog is open.
-      if (!hasWarned && postQueue.mayHavePublished(postId))
+      if (!hasWarned && postQueue.mayHavePublished(postId)) {
         showToast({ message: MAY_BE_POSTED_MESSAGE });
+      }
       postQueue.discardPost(postId).catch(showError);
     },
   });

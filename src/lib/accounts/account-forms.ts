@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const CODE_LENGTH = 6;
-export const MAX_DISPLAY_NAME_LENGTH = 50;
+const MAX_DISPLAY_NAME_LENGTH = 50;
 export const INVALID_EMAIL_MESSAGE = 'Enter an email address, such as name@example.com.';
 
 export const emailFormSchema = z.object({
@@ -11,7 +11,6 @@ export const emailFormSchema = z.object({
     .toLowerCase()
     .pipe(z.email({ pattern: z.regexes.unicodeEmail, error: INVALID_EMAIL_MESSAGE })),
 });
-export type EmailForm = z.infer<typeof emailFormSchema>;
 
 export const profileFormSchema = z.object({
   displayName: z

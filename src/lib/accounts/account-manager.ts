@@ -101,8 +101,9 @@ export class AccountManager {
         accounts: upsertAccount(accounts, account),
         currentAccount: currentAccount?.id === account.id ? account : currentAccount,
       });
-      if (session?.account.id === account.id)
+      if (session?.account.id === account.id) {
         this.store.setState({ session: { ...session, account } });
+      }
     });
   }
 

@@ -15,7 +15,7 @@ import type { paths } from './schema.generated';
 /** Applies to every request except uploads, which `uploadFile` times out. */
 const REQUEST_TIMEOUT_MS = 20_000;
 
-export interface HttpFeedApiOptions {
+interface HttpFeedApiOptions {
   /** The server's origin, without a trailing slash. */
   baseUrl: string;
   credentials: Credentials | null;

@@ -8,7 +8,7 @@ import { readStoredValue, writeStoredValue } from '@/lib/settings/stored-value';
 
 import type { PostDraft, QueuedPhoto, QueuedPost } from './queued-post';
 
-export const POST_PHOTO_MAX_EDGE_PX = 2048;
+const POST_PHOTO_MAX_EDGE_PX = 2048;
 
 const queuedPostsSchema = z.array(z.custom<QueuedPost>());
 
