@@ -2,7 +2,8 @@ import { screen, waitFor } from 'expo-router/testing-library';
 
 import { setAppState } from '@tests/support/app-state';
 import { pressButton, pressControl } from '@tests/support/interactions';
-import { renderApp } from '@tests/support/render-app';
+import { advanceTime, renderApp } from '@tests/support/render-app';
+import { addDeviceAccount } from '@tests/support/test-accounts';
 import { createFeedTestApp } from '@tests/support/test-community-feed';
 
 async function renderFeed() {
@@ -72,6 +73,18 @@ it('uses one socket for the Feed and Post Detail', async () => {
   await screen.findByText(/No comments yet/);
 
   expect(server.store.sockets.size).toBe(1);
+});
+
+it('replaces the socket on an account switch', async () => {
+  const { app, server, viewer } = await createFeedTestApp();
+  await addDeviceAccount(app, 'Ines');
+  await renderApp(app, '/feed');
+  await pressControl('tab', 'Account');
+
+  await pressButton('Switch to Mara');
+  await advanceTime(100);
+
+  expect([...server.store.sockets]).toMatchObject([{ credentials: { token: viewer.token } }]);
 });
 
 it('closes the socket in the background', async () => {
