@@ -1,5 +1,5 @@
 import { getStringAsync } from 'expo-clipboard';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { setAppState } from '@tests/support/app-state';
 import { pressButton, pressControl, typeText } from '@tests/support/interactions';
@@ -88,6 +88,17 @@ describe('from the Feed', () => {
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/can’t be reached/);
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
+  });
+
+  it('requests one code after a double tap', async () => {
+    await typeText('Email', EMAIL);
+    const sendButton = screen.getByRole('button', { name: 'Send code' });
+
+    fireEvent.press(sendButton);
+    fireEvent.press(sendButton);
+    await screen.findByText('Check your email');
+
+    expect(app.feedServer.network.countCalls('requestCode')).toBe(1);
   });
 
   it('clears a wrong code and says so', async () => {

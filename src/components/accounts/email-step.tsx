@@ -19,32 +19,30 @@ interface EmailStepProps {
 
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNode {
   const requestCode = useRequestCode();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
   });
 
-  function showRequestError(error: Error): void {
-    const isInvalid = hasErrorCode(error, 'validation_failed');
-    setError('email', { message: isInvalid ? INVALID_EMAIL_MESSAGE : getApiErrorMessage(error) });
-  }
-
-  const submitForm = handleSubmit(({ email }) => {
-    // A second request would invalidate the code of the first.
-    if (requestCode.isPending) return;
-    requestCode.mutate(email, { onSuccess: () => onCodeSent(email), onError: showRequestError });
+  const sendCode = handleSubmit(async ({ email }) => {
+    try {
+      await requestCode.mutateAsync(email);
+      onCodeSent(email);
+    } catch (error) {
+      const isInvalid = hasErrorCode(error, 'validation_failed');
+      setError('email', { message: isInvalid ? INVALID_EMAIL_MESSAGE : getApiErrorMessage(error) });
+    }
   });
+
+  function submitForm(): void {
+    // A second request would invalidate the code of the first.
+    if (!formState.isSubmitting) void sendCode();
+  }
 
   return (
     <Screen
       header={<ScreenHeader title="Sign in" />}
-      footer={
-        <Button
-          label="Send code"
-          isLoading={requestCode.isPending}
-          onPress={() => void submitForm()}
-        />
-      }
+      footer={<Button label="Send code" isLoading={formState.isSubmitting} onPress={submitForm} />}
     >
       <ScreenScrollView>
         <FormIntroduction title="What’s your email?">
@@ -63,7 +61,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
           autoCorrect={false}
           inputMode="email"
           returnKeyType="send"
-          onSubmitEditing={() => void submitForm()}
+          onSubmitEditing={submitForm}
         />
       </ScreenScrollView>
     </Screen>
