@@ -76,7 +76,7 @@ function FolderNameForm({
         control={form.control}
         name="name"
         label="Folder name"
-        placeholder="A collection, class or technique"
+        placeholder="Such as Spring market"
         autoFocus
         enterKeyHint="done"
         submitBehavior="submit"
