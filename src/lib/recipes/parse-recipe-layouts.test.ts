@@ -70,6 +70,7 @@ describe('parseRecipeText layouts', () => {
     ['three decimals', (name, amount) => `${name} ${amount.toFixed(3)}`],
     ['no leading zero', (name, amount) => `${name} ${String(amount).replace(/^0/, '')}`],
     ['a batch column after a space', (name, amount) => `${name} ${amount} ${amount * 50}`],
+    ['a batch column after a slash', (name, amount) => `${name} ${amount} / ${amount * 50}`],
     ['two batch columns', (name, amount) => `${name} ${amount}% ${amount * 10}g ${amount * 50}g`],
     ['a batch in parentheses', (name, amount) => `${name} ${amount}% (${amount * 50} g)`],
     ['CSV', (name, amount) => `${name},${amount}`],

@@ -144,6 +144,7 @@ describe('names', () => {
     'Neph Sy A270',
     'Fusion Frit F-19',
     'Hawthorn Fire Clay',
+    'Lincoln 60 Fireclay',
     'Ball Clay No. 1',
     'Grog 35 mesh',
     'Kreide',

@@ -98,8 +98,9 @@ function readRow(
   return { ...row, amount: { ...row.amount, unit: row.amount.unit ?? header.unit } };
 }
 
-/** Detects "Blue - cobalt", which is one of several alternatives. */
+/** Detects "Blue - cobalt" and "Cobalt (for blue)", which are one of several alternatives. */
 function isColorVariation({ ingredient, remark = '' }: WrittenRow): boolean {
+  if (/\(for /i.test(ingredient)) return isKnownAdditive(ingredient);
   const [label = '', material = remark] = ingredient.split(/ [-–—] /);
   return !isKnownMaterial(label) && isKnownAdditive(material);
 }

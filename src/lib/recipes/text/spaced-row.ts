@@ -20,7 +20,7 @@ const TRAILING_PARENTHESES = /^(.*) \(([^()]*)\)$/;
 const NAME_NUMBER = /^[1-9]\d{2,}$/;
 const EMBEDDED_AMOUNT = /\d ?%|(?:^| )(?:\d+[.,]\d|\d+ ?g |\d{1,2}[,;/ ]+\p{L})/iu;
 const NUMBERED_NAME =
-  /\([^()]*\)|\b(?:om|tile|no|minspar|frit|ferro|mason) \d+|\b\d+ (?:mesh|tile)/gi;
+  /\([^()]*\)|\b(?:om|tile|no|minspar|lincoln|frit|ferro|mason) \d+|\b\d+ (?:mesh|tile)/gi;
 
 /** Returns the layout that most of `contents` have. */
 export function detectSpacedLayout(contents: string[]): SpacedLayout {

@@ -18,13 +18,13 @@ const ADDITIVE_STEMS = joinAlternatives(String.raw`
 `);
 
 const PROSE_WORDS = joinAlternatives(String.raw`
-  the to for if is it at on in with when until then than about by from per over under
-  cones? fire(?!\s?clay) fired firing bisque kiln hold soak ramp cool temp temperature degrees?
+  the to for if is it at on in with when until then than about by from per over under add
+  cones? fire(?!\s?clay) fired firing bisque kiln hold soak ramp cool temp \S*temp[eé]ratur[ae]? degrees?
   sieved? dip dips apply coats? layers? thickness seconds? secs? minutes? mins hours? hrs?
   cups? tsp tbsp teaspoons? tablespoons? scoops? ml liters? litres? mg mm
   water gravity sg density batch makes yield page date rating version test tested mixed bucket cost price
   shrinks shrinkage absorption expansion loi ratio sio2 al2o3 b2o3 k2o na2o knao cao mgo r2o
-  h2o wasser eau agua acqua (?:seger)?kegel sk
+  h2o wasser eau agua acqua (?:seger)?kegel sk grav viscosity hydrometer coe li2o bao sro p2o5
 `);
 
 /** The first words of a suggestion, such as "Try rutile 4". */

@@ -28,7 +28,7 @@ const UNIT = UNIT_PATTERNS.map(([, pattern]) => pattern).join('|');
 const AMOUNT = String.raw`(${NUMBER})(?: ?(${UNIT})\.?)?`;
 const WHOLE_AMOUNT = new RegExp(`^${AMOUNT}$`, 'i');
 const LEADING_AMOUNT = new RegExp(`^${AMOUNT} (?:[-–—] |of )?`, 'i');
-const TRAILING_AMOUNT = new RegExp(`(?:,? | [-–—] |(?<=\\p{L}{2})[-–—])${AMOUNT}$`, 'iu');
+const TRAILING_AMOUNT = new RegExp(`(?:,? | [-–—/] |(?<=\\p{L}{2})[-–—])${AMOUNT}$`, 'iu');
 /** Allows for batch weights that were rounded. */
 const MAX_RATIO_SPREAD = 1.1;
 const MAX_COLUMN_COUNT = 8;
