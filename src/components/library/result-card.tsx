@@ -34,7 +34,7 @@ export function ResultCard({ result }: { result: PieceResult }): ReactNode {
       <View style={styles.progress}>
         <View style={[styles.stageDot, { backgroundColor: stageColors[stage] }]} />
         <View style={styles.progressText}>
-          <CardDetail text={progressText} numberOfLines={1} />
+          <CardDetail text={progressText} />
         </View>
       </View>
     </LibraryCard>
