@@ -1,5 +1,6 @@
 import { test } from '@playwright/test';
 
+import { captureScreen } from './capture-screen';
 import {
   clickButton,
   clickControl,
@@ -7,7 +8,6 @@ import {
   launchApp,
   loadSampleNotebook,
 } from '../support/app';
-import { captureScreen } from './capture-screen';
 
 test.beforeEach(async ({ page }) => {
   await launchApp(page);
@@ -41,6 +41,8 @@ test('Recipes', async ({ page }) => {
   await captureScreen(page, 'recipe-editor', 'Save');
   await page.goto('/recipes/new');
   await captureScreen(page, 'recipe-editor-empty', 'Paste a recipe');
+  await clickButton(page, /Paste a recipe/);
+  await captureScreen(page, 'recipe-paste-sheet', 'Use this recipe');
 });
 
 test('Inspiration', async ({ page }) => {
