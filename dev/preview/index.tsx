@@ -1,5 +1,4 @@
 import '@expo/metro-runtime';
-import './preview.css';
 
 import { registerRootComponent } from 'expo';
 

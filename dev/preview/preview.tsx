@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Services } from '@/lib/services/services';
 
 import { PreviewControls } from './preview-controls';
+import { PREVIEW_CSS } from './preview-css';
 import { AppRoot } from '../../app-root';
 
 /** The app in a column as wide as a large phone. */
@@ -14,6 +15,7 @@ export function Preview({ services }: { services: Services }): ReactNode {
         <AppRoot services={services} />
       </View>
       <PreviewControls />
+      <style>{PREVIEW_CSS}</style>
     </View>
   );
 }

@@ -1,3 +1,5 @@
+/** A string, because `expo start --no-dev` omits imported CSS files from the page. */
+export const PREVIEW_CSS = `
 /* A phone draws no focus ring or scroll bar of its own. */
 input,
 textarea {
@@ -50,7 +52,8 @@ textarea {
   visibility: hidden;
 }
 
-/* react-native-web ignores `thumbColor` while a switch is on. */
+/* react-native-web ignores thumbColor while a switch is on. */
 div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
+`;
