@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { CONES, formatConeWithTemperature, type Cone } from '@/lib/domain/cones';
+import { CONES, formatConeTemperature, type Cone } from '@/lib/domain/cones';
 import { useSettings } from '@/lib/settings/use-settings';
 
 import { SelectField, type SelectFieldProps } from './select-field';
@@ -16,7 +16,8 @@ export function ConeField({ cones = CONES, ...props }: ConeFieldProps): ReactNod
     () =>
       cones.map((cone) => ({
         value: cone,
-        label: formatConeWithTemperature(cone, temperatureUnit),
+        label: cone,
+        detail: formatConeTemperature(cone, temperatureUnit),
       })),
     [cones, temperatureUnit],
   );

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { joinDetails } from '@/lib/text/format-text';
+
 import { useInputStyles } from './field';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -10,16 +12,19 @@ import { Touchable } from './touchable';
 interface FieldButtonProps {
   label: string;
   valueText: string | null;
+  /** Smaller text after `valueText`. */
+  detail?: string;
   placeholder: string;
   icon: IconName;
   isInvalid?: boolean;
   onPress: () => void;
 }
 
-/** An input outline that opens a picker. Its accessible name is "label: valueText". */
+/** An input outline that opens a picker. Its accessible name is "label: valueText · detail". */
 export function FieldButton({
   label,
   valueText,
+  detail,
   placeholder,
   icon,
   isInvalid,
@@ -28,7 +33,7 @@ export function FieldButton({
   const inputStyles = useInputStyles();
   return (
     <Touchable
-      aria-label={`${label}: ${valueText ?? placeholder}`}
+      aria-label={`${label}: ${joinDetails([valueText ?? placeholder, detail])}`}
       onPress={onPress}
       style={[
         inputStyles.outline,
@@ -44,6 +49,11 @@ export function FieldButton({
       >
         {valueText ?? placeholder}
       </Text>
+      {!!detail && (
+        <Text variant="caption" color="textSecondary">
+          {detail}
+        </Text>
+      )}
       <Icon name={icon} size={18} color="textSecondary" />
     </Touchable>
   );

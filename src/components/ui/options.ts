@@ -1,6 +1,8 @@
 export interface Option<Value extends string> {
   value: Value;
   label: string;
+  /** Secondary text after `label`, which only `SelectField` displays. */
+  detail?: string;
 }
 
 export function buildOptions<Value extends string>(

@@ -1,6 +1,9 @@
 import { useMemo, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { joinDetails } from '@/lib/text/format-text';
 
 import { showActionMenu } from './action-menu';
 import { Field, type FieldProps } from './field';
@@ -9,8 +12,6 @@ import { Icon } from './icon';
 import type { Option } from './options';
 import { Text } from './text';
 import { createStylesHook, radii, spacing, useColors } from './theme';
-
-const MAX_LIST_WIDTH = 340;
 
 export interface SelectFieldProps<Value extends string> extends FieldProps {
   options: readonly Option<Value>[];
@@ -30,10 +31,17 @@ export function SelectField<Value extends string>({
   const colors = useColors();
   const styles = useStyles();
   const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const dropdownRef = useRef<IDropdownRef>(null);
-  // Dropdown mutates its items, so it receives copies.
+  const selectedOption = options.find((option) => option.value === value);
   const items = useMemo(
-    () => [{ value: null, label: emptyLabel }, ...options.map((option) => ({ ...option }))],
+    () => [
+      { value: null, label: emptyLabel },
+      ...options.map((option) => ({
+        value: option.value,
+        label: joinDetails([option.label, option.detail]),
+      })),
+    ],
     [options, emptyLabel],
   );
   type Item = (typeof items)[number];
@@ -64,7 +72,8 @@ export function SelectField<Value extends string>({
         {/* Dropdown's own trigger has no role or value for screen readers. FieldButton covers it. */}
         <Dropdown
           ref={dropdownRef}
-          mode="modal"
+          // 'modal' is ignored on a phone with a low pixel density, which Dropdown treats as a tablet.
+          mode="auto"
           dropdownPosition="bottom"
           data={items}
           labelField="label"
@@ -75,19 +84,14 @@ export function SelectField<Value extends string>({
           selectedTextProps={{ 'aria-hidden': true }}
           backgroundColor={colors.scrim}
           activeColor={colors.primaryContainer}
-          containerStyle={[
-            styles.list,
-            {
-              width: Math.min(window.width - 2 * spacing.xl, MAX_LIST_WIDTH),
-              maxHeight: window.height * 0.7,
-            },
-          ]}
+          containerStyle={[styles.list, { maxHeight: window.height * 0.7 }]}
           flatListProps={{
             accessibilityLabel: fieldProps.label,
+            contentContainerStyle: { paddingBottom: insets.bottom + spacing.lg },
             initialNumToRender: items.length,
             // Not sticky: Dropdown scrolls the selected item to the top, where it would be covered.
             ListHeaderComponent: (
-              <Text role="heading" variant="heading" style={styles.listTitle}>
+              <Text role="heading" variant="title" style={styles.listTitle}>
                 {fieldProps.label}
               </Text>
             ),
@@ -103,7 +107,8 @@ export function SelectField<Value extends string>({
         />
         <FieldButton
           label={fieldProps.label}
-          valueText={options.find((option) => option.value === value)?.label ?? null}
+          valueText={selectedOption?.label ?? null}
+          detail={selectedOption?.detail}
           placeholder={emptyLabel}
           icon="chevron-down"
           isInvalid={!!fieldProps.error}
@@ -117,8 +122,13 @@ export function SelectField<Value extends string>({
 const useStyles = createStylesHook((colors) => ({
   hiddenTrigger: { position: 'absolute', inset: 0, opacity: 0 },
   list: {
-    borderRadius: radii.card,
-    borderColor: colors.border,
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    width: '100%',
+    borderWidth: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },

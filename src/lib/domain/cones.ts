@@ -62,7 +62,7 @@ export function compareCones(first: Cone, second: Cone): number {
   return CONES.indexOf(first) - CONES.indexOf(second);
 }
 
-/** Returns "6 · 2232 °F". */
-export function formatConeWithTemperature(cone: Cone, unit: TemperatureUnit): string {
-  return `${cone} · ${CONE_TEMPERATURES[cone][unit]}\u00a0${TEMPERATURE_SYMBOLS[unit]}`;
+/** Returns "2232 °F" for cone 6. */
+export function formatConeTemperature(cone: Cone, unit: TemperatureUnit): string {
+  return `${CONE_TEMPERATURES[cone][unit]}\u00a0${TEMPERATURE_SYMBOLS[unit]}`;
 }
