@@ -1,4 +1,5 @@
 import { act, screen } from 'expo-router/testing-library';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { openMediaViewer } from '@/lib/media/media-routes';
 import { getPieceDetail } from '@/lib/pieces/detail/piece-detail';
@@ -70,6 +71,15 @@ describe('Media viewer', () => {
     await pressButton('Pause');
 
     expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  });
+
+  it('pauses a video that is tapped', async () => {
+    await renderViewer(await createMedia({ kind: 'video' }));
+    await screen.findByRole('button', { name: 'Pause' });
+
+    await act(async () => fireGestureHandler(getByGestureTestId('tap')));
+
+    expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
   });
 
   it('deletes the current photo after a confirmation', async () => {

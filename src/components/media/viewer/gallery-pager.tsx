@@ -1,5 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { spacing } from '@/components/ui/theme';
@@ -10,6 +12,14 @@ import { useLayoutSize } from '../use-layout-size';
 const MAX_ZOOM_SCALE = 3.5;
 // Each mounted page holds a full-size bitmap.
 const MOUNTED_PAGE_COUNT = 3;
+const MIN_CLOSE_DISTANCE = 100;
+const MIN_CLOSE_VELOCITY = 500;
+
+interface VerticalPull {
+  translateY: number;
+  velocityY: number;
+  released: boolean;
+}
 
 export interface GalleryPage {
   id: string;
@@ -26,7 +36,7 @@ export interface GalleryPagerProps<Item> {
   onTap?: () => void;
 }
 
-/** Pages that the user swipes, pinches and double-taps. A swipe down closes the screen. */
+/** Pages that the user swipes, pinches and double-taps. A drag down closes the screen. */
 export function GalleryPager<Item extends GalleryPage>({
   items,
   index,
@@ -37,6 +47,7 @@ export function GalleryPager<Item extends GalleryPage>({
   const galleryRef = useRef<GalleryRefType>(null);
   const visibleIndexRef = useRef(index);
   const { size, onLayout } = useLayoutSize();
+  const isClosing = useSharedValue(false);
 
   useEffect(() => {
     // After a swipe the page is already visible, and `setIndex` would interrupt the next swipe.
@@ -46,6 +57,16 @@ export function GalleryPager<Item extends GalleryPage>({
   function handleIndexChange(visibleIndex: number): void {
     visibleIndexRef.current = visibleIndex;
     onIndexChange(visibleIndex);
+  }
+
+  // The pager's `onSwipe` ignores a gesture that lasts more than 175 ms.
+  function handleVerticalPull({ translateY, velocityY, released }: VerticalPull): void {
+    'worklet';
+    // After the release, this is called on every frame of the return animation.
+    if (!released || isClosing.get()) return;
+    if (translateY < MIN_CLOSE_DISTANCE && velocityY < MIN_CLOSE_VELOCITY) return;
+    isClosing.set(true);
+    scheduleOnRN(navigateBack);
   }
 
   function getFrameSize({ widthPx, heightPx }: Item): typeof size {
@@ -65,7 +86,7 @@ export function GalleryPager<Item extends GalleryPage>({
         tapOnEdgeToItem={false}
         onIndexChange={handleIndexChange}
         onTap={onTap}
-        onSwipe={(direction) => direction === 'down' && navigateBack()}
+        onVerticalPull={handleVerticalPull}
         renderItem={(item, itemIndex) => (
           // Without `collapsable`, toggling `aria-hidden` detaches and reattaches the native image.
           <View aria-hidden={itemIndex !== index} collapsable={false} style={getFrameSize(item)}>
