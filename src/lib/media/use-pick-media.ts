@@ -12,6 +12,7 @@ export function usePickMedia(target: MediaTarget, allowsVideos: boolean): Notebo
   const queryClient = useQueryClient();
   return useNotebookMutation(async (notebook) => {
     const batch = await pickMediaBatch(notebook.mediaPicker, target, allowsVideos);
+    if (batch.sources.length === 0) return;
     await addMediaDurably(notebook, batch, () => void invalidateNotebookQueries(queryClient));
   });
 }
