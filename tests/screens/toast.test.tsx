@@ -30,6 +30,12 @@ describe('a toast', () => {
     expect(screen.getByText('Not saved')).toBeVisible();
   });
 
+  it('has no line limit if it is an error', () => {
+    act(() => showToast({ message: 'Not saved', isError: true }));
+
+    expect(screen.getByText('Not saved').props.numberOfLines).toBeUndefined();
+  });
+
   it('keeps its timeout after navigation', async () => {
     await advanceTime(3000);
     await pressButton(/^Settings/);

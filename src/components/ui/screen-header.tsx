@@ -5,7 +5,7 @@ import { navigateBack } from '@/lib/navigation/navigate-back';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';
-import { MIN_TOUCH_SIZE, spacing } from './theme';
+import { MAX_TITLE_SCALE, MIN_TOUCH_SIZE, spacing } from './theme';
 
 interface HeaderProps {
   title: string;
@@ -19,7 +19,14 @@ export function ScreenHeader({ title, actions }: HeaderProps): ReactNode {
       <View style={styles.side}>
         <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />
       </View>
-      <Text role="heading" variant="heading" numberOfLines={1} style={styles.centeredTitle}>
+      <Text
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        style={styles.centeredTitle}
+      >
         {title}
       </Text>
       <View style={[styles.side, styles.trailingSide]}>{actions}</View>

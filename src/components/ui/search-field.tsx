@@ -4,7 +4,14 @@ import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } 
 import { useInputStyles } from './field';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
-import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing, useColors } from './theme';
+import {
+  createStylesHook,
+  MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  useColors,
+} from './theme';
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -29,6 +36,7 @@ export function SearchField({ label, style, ...props }: SearchFieldProps): React
         placeholder={label}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

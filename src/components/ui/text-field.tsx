@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Field, useInputStyles, type FieldProps } from './field';
 import { Text } from './text';
-import { useColors } from './theme';
+import { MAX_FONT_SCALE, useColors } from './theme';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   /** A unit shown after the text, such as "cm". */
@@ -39,6 +39,7 @@ export function TextField({
           accessibilityHint={error ?? hint ?? suffix}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[inputStyles.text, props.multiline && styles.multiline, style]}
           onFocus={(event) => {
             setIsFocused(true);

@@ -57,6 +57,11 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radii = { input: 12, card: 16, sheet: 24, pill: 999 };
 export const MIN_TOUCH_SIZE = 48;
 
+/** iOS scales text up to 357%, at which a header and a footer would leave no space for content. */
+export const MAX_FONT_SCALE = 2;
+/** Titles scale less than body text, as the system's own titles do. */
+export const MAX_TITLE_SCALE = 1.4;
+
 export const typography = {
   largeTitle: { fontFamily: 'Fraunces-SemiBold', fontSize: 32, lineHeight: 40 },
   title: { fontFamily: 'Fraunces-SemiBold', fontSize: 24, lineHeight: 30 },

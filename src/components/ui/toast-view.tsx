@@ -17,7 +17,8 @@ export function ToastView({ message, isError, action }: Toast): ReactNode {
         role="alert"
         variant="label"
         color="background"
-        numberOfLines={4}
+        // An error ends with what to do, so it is never truncated.
+        numberOfLines={isError ? undefined : 4}
         style={styles.message}
       >
         {message}

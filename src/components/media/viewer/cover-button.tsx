@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import type { Media } from '@/lib/database/schema';
@@ -17,6 +18,11 @@ export function CoverButton({ photo }: { photo: Media }): ReactNode {
       label={isChosenCover ? 'Cover photo' : 'Set as cover'}
       aria-disabled={isChosenCover}
       onPress={() => !isChosenCover && setCover.mutate(photo.id)}
+      style={styles.button}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexShrink: 1 },
+});

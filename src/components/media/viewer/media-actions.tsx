@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { confirmDestructiveAction } from '@/components/ui/choice-dialog';
 import { IconButton } from '@/components/ui/icon-button';
@@ -12,6 +12,8 @@ import { MEDIA_KIND_LABELS } from '@/lib/media/format-media';
 
 import { CoverButton } from './cover-button';
 
+const MIN_CAPTION_WIDTH = 64;
+
 interface MediaActionsProps {
   media: Media;
   onDelete: () => void;
@@ -20,6 +22,7 @@ interface MediaActionsProps {
 /** The stage and date of `media`, with Set as cover and Delete. */
 export function MediaActions({ media, onDelete }: MediaActionsProps): ReactNode {
   const { kind, stage, ownerType, createdAt } = media;
+  const { fontScale } = useWindowDimensions();
 
   function confirmDeletion(): void {
     confirmDestructiveAction({
@@ -32,21 +35,23 @@ export function MediaActions({ media, onDelete }: MediaActionsProps): ReactNode 
 
   return (
     <View style={styles.row}>
-      <View style={styles.caption}>
+      <View style={[styles.caption, { flexBasis: MIN_CAPTION_WIDTH * fontScale }]}>
         <Text variant="label">{stage ? STAGE_LABELS[stage] : MEDIA_KIND_LABELS[kind]}</Text>
         <Text variant="caption" color="textSecondary">
           {formatCalendarDate(toCalendarDate(new Date(createdAt)))}
         </Text>
       </View>
-      {ownerType === 'piece' && kind === 'photo' && <CoverButton photo={media} />}
-      <IconButton
-        variant="neutral"
-        icon="trash-outline"
-        label={`Delete ${kind}`}
-        color="error"
-        size={22}
-        onPress={confirmDeletion}
-      />
+      <View style={styles.buttons}>
+        {ownerType === 'piece' && kind === 'photo' && <CoverButton photo={media} />}
+        <IconButton
+          variant="neutral"
+          icon="trash-outline"
+          label={`Delete ${kind}`}
+          color="error"
+          size={22}
+          onPress={confirmDeletion}
+        />
+      </View>
     </View>
   );
 }
@@ -60,5 +65,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     gap: spacing.sm,
   },
-  caption: { flexGrow: 1, flexBasis: 64 },
+  buttons: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  caption: { flexGrow: 1 },
 });
