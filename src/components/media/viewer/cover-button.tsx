@@ -14,8 +14,8 @@ export function CoverButton({ photo }: { photo: Media }): ReactNode {
   return (
     <Button
       variant={isChosenCover ? 'tonal' : 'neutral'}
-      icon={isChosenCover ? 'star' : 'star-outline'}
-      label={isChosenCover ? 'Cover photo' : 'Set as cover'}
+      icon={isChosenCover ? 'star' : undefined}
+      label={isChosenCover ? 'Cover' : 'Set as cover'}
       aria-disabled={isChosenCover}
       onPress={() => !isChosenCover && setCover.mutate(photo.id)}
       style={styles.button}

@@ -12,7 +12,7 @@ import { MEDIA_KIND_LABELS } from '@/lib/media/format-media';
 
 import { CoverButton } from './cover-button';
 
-const MIN_CAPTION_WIDTH = 64;
+const MIN_CAPTION_WIDTH = 88;
 
 interface MediaActionsProps {
   media: Media;
