@@ -2,19 +2,28 @@ import { expect } from '@playwright/test';
 
 import { MODERATOR_EMAIL } from '@dev/server/test-server';
 
-import { clickButton, clickControl, loadSampleNotebook } from './support/app';
+import { clickButton, clickControl, fillInput, loadSampleNotebook } from './support/app';
 import {
   createApiMember,
   locatePostCards,
   MARA_EMAIL,
   publishPost,
-  shareSamplePiece,
   signInToFeed,
   submitSignIn,
   THEO_EMAIL,
   waitForLiveConnection,
 } from './support/community';
 import { test } from './support/fixtures';
+
+/** Requires the sample notebook. */
+async function shareSamplePiece(page, caption) {
+  await clickControl(page, 'tab', 'Notebook');
+  await clickButton(page, /^Tall bottle, /);
+  await clickButton(page, 'More actions');
+  await clickButton(page, 'Share to Feed');
+  await fillInput(page, 'Caption', caption);
+  await clickButton(page, 'Post');
+}
 
 test('acceptance 8: a post shared offline is queued, then appears once', async ({
   apiServer,

@@ -36,7 +36,7 @@ test('the Feed', async ({ apiServer, launchDevice }) => {
   await captureScreen(page, 'feed-search', 'In progress');
   await clickButton(page, 'Back');
   const card = locatePostCards(page, 'Serving bowl');
-  await clickButton(card, /^Posts by /);
+  await clickControl(card, 'link', /Sample Studio/);
   await captureScreen(page, 'feed-author', 'Serving bowl');
   await clickButton(page, 'Back');
   await clickButton(card, 'Save post');
