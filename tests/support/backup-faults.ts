@@ -36,6 +36,7 @@ function interceptCalls(service, beforeCall) {
 export async function importWithFault({ localRecords, archivePath, mode, fault, faultIndex }) {
   const connection = await openSqlJsConnection();
   const fileStore = createNodeFileStore(createTemporaryDirectory());
+  const archiver = createNodeArchiver(fileStore);
   const callPhases = [];
   let phase = null;
   let reportKill;
@@ -54,7 +55,7 @@ export async function importWithFault({ localRecords, archivePath, mode, fault, 
   const task = {
     database: await openDatabase(interceptCalls(connection, injectFault)),
     fileStore: { ...interceptCalls(fileStore, injectFault), resolveUri: fileStore.resolveUri },
-    archiver: interceptCalls(createNodeArchiver(fileStore), injectFault),
+    archiver: { ...interceptCalls(archiver, injectFault), getOutputPath: archiver.getOutputPath },
     signal: new AbortController().signal,
     onProgress: (step) => (phase = PHASES_BY_STEP[step]),
   };

@@ -23,11 +23,17 @@ async function* readFileEntries(
   onProgress?: (fraction: number) => void,
 ): AsyncGenerator<FileEntry> {
   const entries = new ZipReader(reader).getEntriesGenerator({
+    // The native library lists every name. The importer never extracts a path that contains "..".
+    filenameValidation: 'tolerant',
     onprogress: (entryCount, totalCount) => onProgress?.(entryCount / totalCount),
   });
   for await (const entry of entries) {
     if (!entry.directory) yield entry;
   }
+}
+
+function getOutputPath(directory: StoragePath, entryPath: string): StoragePath {
+  return `${directory}/${entryPath}`;
 }
 
 /** A fake of react-native-zip-archive that reads and writes real zip files. */
@@ -60,11 +66,13 @@ export function createZipJsArchiver({ readFile, writeFile }: ZipFileAccess): Arc
         for await (const entry of readFileEntries(reader, onProgress)) {
           signal.throwIfAborted();
           if (selection && !selection.has(entry.filename)) continue;
-          await writeFile(`${directory}/${entry.filename}`, (stream) =>
+          await writeFile(getOutputPath(directory, entry.filename), (stream) =>
             entry.getData(stream, { checkCrc32: true }),
           );
         }
       }),
+
+    getOutputPath,
 
     readHeader: (archivePath, byteCount) =>
       readFile(archivePath, async (reader) => reader.readUint8Array(0, byteCount)),

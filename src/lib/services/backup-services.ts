@@ -24,12 +24,13 @@ export interface Archiver {
   ) => Promise<void>;
   /** Returns the file entries. Rejects if the archive has no readable central directory. */
   listEntries: (archivePath: StoragePath) => Promise<ArchiveEntry[]>;
-  /** Writes each entry to its path under `directory`. Rejects if an entry fails its CRC check. */
+  /** Writes each entry to its `getOutputPath`. Rejects if an entry fails its CRC check. */
   extractEntries: (
     archivePath: StoragePath,
     directory: StoragePath,
     options: ExtractOptions,
   ) => Promise<void>;
+  getOutputPath: (directory: StoragePath, entryPath: string) => StoragePath;
   /** Returns the first `byteCount` bytes of the file, or fewer if it is shorter. */
   readHeader: (archivePath: StoragePath, byteCount: number) => Promise<Uint8Array>;
 }

@@ -13,10 +13,11 @@ import type { NotebookRecords } from '../format/notebook-records';
 import { requireFreeSpace, runGuardedWrite } from '../guarded-write';
 import { readRecords } from '../read-records';
 import { describeEffects, type ImportEffects } from './import-effects';
+import { IMPORT_DIRECTORY } from './import-paths';
 import { mergeRecords } from './merge-records';
 import type { ImportMode } from './prepare-import';
 import { diffRecords } from './record-changes';
-import { IMPORT_DIRECTORY, type StagedBackup } from './stage-backup';
+import type { StagedBackup } from './stage-backup';
 import { writeChanges } from './write-changes';
 
 // Rows and indexes take up to twice the size of their JSON, and the write-ahead log doubles that.
@@ -56,10 +57,9 @@ async function moveMediaFiles(task: BackupTask, backup: StagedBackup): Promise<v
   const localSizes = await readFileSizes(fileStore, MEDIA_DIRECTORY);
   const files = backup.mediaFiles.filter((file) => localSizes.get(file.name) !== file.sizeBytes);
 
-  for (const [index, { name }] of files.entries()) {
+  for (const [index, { name, outputPath }] of files.entries()) {
     throwIfCanceled(signal);
-    const sourceUri = fileStore.resolveUri(`${backup.directory}/${name}`);
-    await fileStore.moveFile(sourceUri, getMediaPath(name));
+    await fileStore.moveFile(fileStore.resolveUri(outputPath), getMediaPath(name));
     onProgress('move', (index + 1) / files.length);
   }
 }

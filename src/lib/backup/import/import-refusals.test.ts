@@ -88,6 +88,35 @@ describe('importing a bad file', () => {
     expect(effects.added).toMatchObject({ piece: 1, photo: 2 });
   });
 
+  it('refuses a file whose copy is silently incomplete as unreadable, not damaged', async () => {
+    const { fileStore } = notebook;
+    jest
+      .spyOn(fileStore, 'copyFile')
+      .mockImplementation((_uri, path) => fileStore.writeText(path, ''));
+
+    await expect(importArchive(notebook, archivePath)).rejects.toMatchObject({
+      code: 'unreadable_file',
+    });
+  });
+
+  it('refuses an empty file as damaged if the archiver lists it without an error', async () => {
+    jest.spyOn(notebook.archiver, 'listEntries').mockResolvedValue([]);
+
+    await expect(importArchive(notebook, writeTemporaryFile(''))).rejects.toMatchObject({
+      code: 'damaged',
+    });
+  });
+
+  it('refuses a backup if the archiver silently skips a photo', async () => {
+    const { extractEntries } = notebook.archiver;
+    notebook.archiver.extractEntries = (path, directory, options) =>
+      extractEntries(path, directory, { ...options, entryPaths: ['data.json', 'photo-1.jpg'] });
+
+    await expect(importArchive(notebook, archivePath)).rejects.toThrow(
+      'extracted file photo-2.jpg',
+    );
+  });
+
   describe('whose listing decides', () => {
     const dataEntry = { path: 'data.json', sizeBytes: 10, isEncrypted: false };
 
@@ -100,6 +129,7 @@ describe('importing a bad file', () => {
       ['too many entries', 'too_large', Array(MAX_ENTRY_COUNT + 1).fill(dataEntry)],
       ['a password', 'encrypted', [{ ...dataEntry, isEncrypted: true }]],
       ['a path outside the archive', 'not_a_backup', [{ ...dataEntry, path: '../data.json' }]],
+      ['a Windows path outside it', 'not_a_backup', [{ ...dataEntry, path: '..\\data.json' }]],
     ])('refuses %s as %s before extracting', async (_description, code, listedEntries) => {
       jest.spyOn(notebook.archiver, 'listEntries').mockResolvedValue(listedEntries);
       const extractEntries = jest.spyOn(notebook.archiver, 'extractEntries');

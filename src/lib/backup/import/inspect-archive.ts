@@ -11,10 +11,11 @@ import {
 } from '../format/archive-layout';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
-const ESCAPING_PATH = /^[/\\]|(^|[/\\])\.\.[/\\]/;
+// Windows PowerShell writes backslashes.
+const PATH_SEPARATOR = /[/\\]/;
 
 export interface ArchiveIndex {
-  /** The enclosing directory with a trailing slash, or '' if the archive is flat. */
+  /** The enclosing directory with a trailing separator, or '' if the archive is flat. */
   prefix: string;
   /** The entries under `prefix`, by their path relative to it. */
   sizes: FileSizes;
@@ -45,7 +46,10 @@ export async function inspectArchive(
 
 async function listEntries(archiver: Archiver, archivePath: StoragePath): Promise<ArchiveEntry[]> {
   try {
-    return await archiver.listEntries(archivePath);
+    const entries = await archiver.listEntries(archivePath);
+    // Android lists a file of zero bytes without an error.
+    if (entries.length === 0) throw new Error('archive has no entries');
+    return entries;
   } catch (cause) {
     // An interrupted download starts as a zip file does, and lacks the central directory at its end.
     const header = await archiver.readHeader(archivePath, ZIP_SIGNATURE.length);
@@ -70,11 +74,12 @@ function findDataEntry(entries: ArchiveEntry[]): ArchiveEntry {
 }
 
 function findEntriesNamed(entries: ArchiveEntry[], fileName: string): ArchiveEntry[] {
-  return entries.filter(
-    ({ path }) => `/${path}`.endsWith(`/${fileName}`) && !ESCAPING_PATH.test(path),
-  );
+  return entries.filter(({ path }) => {
+    const segments = path.split(PATH_SEPARATOR);
+    return segments.at(-1) === fileName && !segments.includes('..');
+  });
 }
 
 function getDepth({ path }: ArchiveEntry): number {
-  return path.split('/').length;
+  return path.split(PATH_SEPARATOR).length;
 }

@@ -16,9 +16,10 @@ import { indexRecords, type NotebookRecords } from '../format/notebook-records';
 import { describeMissingMedia, type MissingMedia } from '../missing-media';
 import { readRecords } from '../read-records';
 import { countLocalEdits, describeEffects, type ImportEffects } from './import-effects';
+import { IMPORT_DIRECTORY } from './import-paths';
 import { mergeRecords } from './merge-records';
 import { diffRecords } from './record-changes';
-import { IMPORT_DIRECTORY, stageBackup, type StagedBackup } from './stage-backup';
+import { stageBackup, type StagedBackup } from './stage-backup';
 
 export type ImportMode = 'merge' | 'replace';
 

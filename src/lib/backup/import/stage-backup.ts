@@ -1,108 +1,62 @@
 import type { PickedFile } from '@/lib/services/backup-services';
-import type { FileEntry, StoragePath } from '@/lib/services/file-store';
 
 import { BackupError } from '../backup-error';
-import { beginStep, TEMPORARY_DIRECTORY, type BackupTask } from '../backup-task';
-import { findSizeMismatch, pollFileSize, readFileSizes, sumSizes } from '../file-sizes';
-import { CSV_FILE_NAME, DATA_FILE_NAME } from '../format/archive-layout';
+import type { BackupTask } from '../backup-task';
+import { findSizeMismatch, pollFileSize } from '../file-sizes';
 import { listArchivedMediaFiles, parseBackupData } from '../format/backup-data';
 import type { BackupData } from '../format/backup-schema';
 import { requireFreeSpace, runGuardedWrite } from '../guarded-write';
-import { inspectArchive, type ArchiveIndex } from './inspect-archive';
-
-export const IMPORT_DIRECTORY = `${TEMPORARY_DIRECTORY}/import`;
-const ARCHIVE_PATH = `${IMPORT_DIRECTORY}/backup.zip`;
-const OUTPUT_DIRECTORY = `${IMPORT_DIRECTORY}/contents`;
-
-/** The native archiver compares every entry with every selected name, which is slow above this. */
-export const MAX_FAST_SELECTION_SIZE = 1000;
+import { extractDataFile, extractMediaFiles, type ExtractedFile } from './extract-files';
+import { ARCHIVE_PATH, IMPORT_DIRECTORY } from './import-paths';
+import { inspectArchive } from './inspect-archive';
 
 /** A validated backup whose media files are extracted. */
 export interface StagedBackup {
   data: BackupData;
   dataFileBytes: number;
-  /** The directory that holds `mediaFiles`. */
-  directory: StoragePath;
-  mediaFiles: FileEntry[];
+  mediaFiles: ExtractedFile[];
 }
 
 /** Extracts and validates `file` in `IMPORT_DIRECTORY`. It does not access the notebook. */
 export async function stageBackup(task: BackupTask, file: PickedFile): Promise<StagedBackup> {
   const { fileStore, archiver } = task;
+  // Not `beginStep`: even after a cancellation, the picker's copy must move in to be deleted.
   task.onProgress('open', 0);
   await fileStore.deleteDirectory(IMPORT_DIRECTORY);
   if (file.isTemporaryCopy) await fileStore.moveFile(file.uri, ARCHIVE_PATH);
   else await copyPickedFile(task, file);
 
   const index = await inspectArchive(archiver, ARCHIVE_PATH);
-  const { dataFileBytes } = index;
-  const directory = getExtractedDirectory(index);
-  await extractFiles(task, index, [{ name: DATA_FILE_NAME, sizeBytes: dataFileBytes }]);
-  const data = parseBackupData(await fileStore.readBytes(`${directory}/${DATA_FILE_NAME}`));
+  const dataFile = await extractDataFile(task, index);
+  const data = parseBackupData(await fileStore.readBytes(dataFile.outputPath));
 
-  const mediaFiles = listArchivedMediaFiles(data);
-  const mismatch = findSizeMismatch(mediaFiles, index.sizes);
+  const expectedFiles = listArchivedMediaFiles(data);
+  const mismatch = findSizeMismatch(expectedFiles, index.sizes);
   if (mismatch) throw new BackupError('damaged', `archive entry ${mismatch}`);
 
-  beginStep(task, 'extract');
-  await extractFiles(task, index, selectFiles(index, mediaFiles), (fraction) =>
-    task.onProgress('extract', fraction),
-  );
+  const mediaFiles = await extractMediaFiles(task, index, expectedFiles);
   await fileStore.deleteFile(ARCHIVE_PATH);
-  return { data, dataFileBytes, directory, mediaFiles };
+  return { data, dataFileBytes: dataFile.sizeBytes, mediaFiles };
 }
 
 /** The archiver cannot read a `content://` URI, so it needs a copy. */
 async function copyPickedFile(task: BackupTask, file: PickedFile): Promise<void> {
   const { fileStore, onProgress } = task;
+  const expectedBytes = file.sizeBytes ?? 0;
   // The copy and its extracted contents exist together.
-  const sizeBytes = 2 * (file.sizeBytes ?? 0);
+  const sizeBytes = 2 * expectedBytes;
   await requireFreeSpace(fileStore, sizeBytes);
-  await runGuardedWrite(task, { sizeBytes, failureCode: 'unreadable_file' }, () =>
-    pollFileSize(
+  await runGuardedWrite(task, { sizeBytes, failureCode: 'unreadable_file' }, async () => {
+    await pollFileSize(
       fileStore,
       ARCHIVE_PATH,
-      (copiedBytes) => onProgress('open', file.sizeBytes ? copiedBytes / file.sizeBytes : 0),
+      (copiedBytes) => onProgress('open', expectedBytes > 0 ? copiedBytes / expectedBytes : 0),
       () => fileStore.copyFile(file.uri, ARCHIVE_PATH),
-    ),
-  );
-}
-
-function getExtractedDirectory({ prefix }: ArchiveIndex): StoragePath {
-  return prefix === '' ? OUTPUT_DIRECTORY : `${OUTPUT_DIRECTORY}/${prefix.slice(0, -1)}`;
-}
-
-/** Adds the text files to a large selection, so that it covers an archive with no extra files. */
-function selectFiles({ sizes }: ArchiveIndex, mediaFiles: FileEntry[]): FileEntry[] {
-  if (mediaFiles.length <= MAX_FAST_SELECTION_SIZE) return mediaFiles;
-  const textFiles = [...sizes]
-    .filter(([name]) => name === DATA_FILE_NAME || name === CSV_FILE_NAME)
-    .map(([name, sizeBytes]) => ({ name, sizeBytes }));
-  return [...textFiles, ...mediaFiles];
-}
-
-async function extractFiles(
-  task: BackupTask,
-  index: ArchiveIndex,
-  files: FileEntry[],
-  onProgress?: (fraction: number) => void,
-): Promise<void> {
-  if (files.length === 0) return;
-  const { fileStore, archiver, signal } = task;
-  const sizeBytes = sumSizes(files);
-  await requireFreeSpace(fileStore, sizeBytes);
-
-  const isWholeArchive = files.length === index.entryCount;
-  const entryPaths = isWholeArchive ? undefined : files.map((file) => index.prefix + file.name);
-  await runGuardedWrite(task, { sizeBytes, failureCode: 'damaged' }, async () => {
-    await archiver.extractEntries(ARCHIVE_PATH, OUTPUT_DIRECTORY, {
-      entryPaths,
-      signal,
-      onProgress,
-    });
-    // iOS can report success after an incomplete extraction.
-    const extractedSizes = await readFileSizes(fileStore, getExtractedDirectory(index));
-    const mismatch = findSizeMismatch(files, extractedSizes);
-    if (mismatch) throw new Error(`extracted file ${mismatch}`);
+    );
+    // Android reports success and copies nothing if the file's provider streams it through a pipe.
+    const copiedBytes = (await fileStore.getFileSize(ARCHIVE_PATH)) ?? 0;
+    if (copiedBytes < expectedBytes) {
+      throw new Error(`copy has ${copiedBytes} bytes, expected ${expectedBytes}`);
+    }
   });
 }

@@ -1,4 +1,5 @@
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { cancel, listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
 
 import { nativeArchiver } from './native-archiver';
@@ -107,11 +108,52 @@ describe('extractEntries', () => {
     expect(onProgress).toHaveBeenCalledWith(0.4);
   });
 
+  describe('with 120 selected entries', () => {
+    const entryPaths = Array.from({ length: 120 }, (_, index) => `${index}.jpg`);
+
+    it('selects at most 50 in each call', async () => {
+      await extractEntries({ entryPaths });
+
+      expect(unzip.mock.calls.map(([, , options]) => options.entries)).toEqual([
+        entryPaths.slice(0, 50),
+        entryPaths.slice(50, 100),
+        entryPaths.slice(100),
+      ]);
+    });
+
+    it('reports progress across the calls', async () => {
+      const onProgress = jest.fn();
+      unzip.mockImplementation(async () => subscribe.mock.lastCall[0]({ progress: 1 }));
+
+      await extractEntries({ entryPaths, onProgress });
+
+      expect(onProgress.mock.calls.flat()).toEqual([1 / 3, 2 / 3, 1]);
+    });
+
+    it('makes no further call after an abort', async () => {
+      unzip.mockImplementation(async () => controller.abort());
+
+      await expect(extractEntries({ entryPaths })).rejects.toThrow('aborted');
+      expect(unzip).toHaveBeenCalledTimes(1);
+    });
+  });
+
   it('unsubscribes after a failure', async () => {
     unzip.mockRejectedValue(new Error('ERR_CORRUPT_ARCHIVE'));
 
     await expect(extractEntries()).rejects.toThrow('ERR_CORRUPT_ARCHIVE');
     expect(subscription.remove).toHaveBeenCalled();
+  });
+});
+
+describe('getOutputPath', () => {
+  it.each([
+    ['android', 'cache/out/backup/data.json'],
+    ['ios', 'cache/out/backup\\data.json'],
+  ])('on %s, maps a path with a backslash to %s', (platform, expectedPath) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+
+    expect(nativeArchiver.getOutputPath('cache/out', 'backup\\data.json')).toBe(expectedPath);
   });
 });
 

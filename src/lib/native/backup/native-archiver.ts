@@ -1,4 +1,5 @@
 import { File, FileMode } from 'expo-file-system';
+import { Platform } from 'react-native';
 import {
   cancel,
   listContents,
@@ -8,11 +9,16 @@ import {
   zip,
 } from 'react-native-zip-archive';
 
+import { splitIntoChunks } from '@/lib/collections/arrays';
 import { logError } from '@/lib/errors/log-error';
 import type { Archiver } from '@/lib/services/backup-services';
 import type { StoragePath } from '@/lib/services/file-store';
 
 import { nativeFileStore } from '../native-file-store';
+
+// On iOS, `unzip` allocates a string for each pair of an entry and a selected name, and frees none
+// of them until it returns. Selecting 5,000 photos at once would allocate 25 million strings.
+const MAX_SELECTION_SIZE = 50;
 
 /** The library strips `file://` from its arguments, but does not percent-decode them. */
 function resolveDecodedUri(path: StoragePath): string {
@@ -47,17 +53,24 @@ export const nativeArchiver: Archiver = {
   },
 
   extractEntries: async (archivePath, directory, { entryPaths, signal, onProgress }) => {
-    const subscription = subscribe(({ progress }) => onProgress?.(progress));
-    try {
-      await runCancelable(signal, () =>
-        unzip(resolveDecodedUri(archivePath), resolveDecodedUri(directory), {
-          entries: entryPaths,
-        }),
+    const selections = entryPaths ? splitIntoChunks(entryPaths, MAX_SELECTION_SIZE) : [undefined];
+    for (const [index, entries] of selections.entries()) {
+      const subscription = subscribe(({ progress }) =>
+        onProgress?.((index + progress) / selections.length),
       );
-    } finally {
-      subscription.remove();
+      try {
+        await runCancelable(signal, () =>
+          unzip(resolveDecodedUri(archivePath), resolveDecodedUri(directory), { entries }),
+        );
+      } finally {
+        subscription.remove();
+      }
     }
   },
+
+  // A backslash in an entry's path is a separator on Android, and part of the file name on iOS.
+  getOutputPath: (directory, entryPath) =>
+    `${directory}/${Platform.OS === 'android' ? entryPath.replaceAll('\\', '/') : entryPath}`,
 
   readHeader: async (archivePath, byteCount) => {
     const handle = new File(nativeFileStore.resolveUri(archivePath)).open(FileMode.ReadOnly);
