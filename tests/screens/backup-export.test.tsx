@@ -55,7 +55,7 @@ describe('Backup', () => {
     expect(listTemporaryFiles(app)).toEqual([]);
   });
 
-  it('records no export if the user picks no folder', async () => {
+  it('records no export if the user picks no directory', async () => {
     app.pickExportDirectory.mockResolvedValue(null);
 
     await pressButton(/^Export to file/);
@@ -76,7 +76,7 @@ describe('Backup', () => {
 
     await pressButton(/^Export to file/);
 
-    expect(await screen.findByText(/needs 21 MB of free space\. Free up 6 MB/)).toBeOnTheScreen();
+    expect(await screen.findByText(/This export needs 6 MB more/)).toBeOnTheScreen();
   });
 
   describe('during an export', () => {

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/banner';
-import type { MissingMedia } from '@/lib/backup/missing-media';
+import type { MediaSummary } from '@/lib/backup/record-names';
 import { formatMediaFileCount } from '@/lib/backup/text/format-contents';
 
 import { NameList } from './name-list';
 
 /** Names the records whose files are not in a backup. It renders nothing if there are none. */
-export function MissingMediaNotice({ fileCount, ownerNames }: MissingMedia): ReactNode {
+export function MissingMediaNotice({ fileCount, ownerNames }: MediaSummary): ReactNode {
   if (fileCount === 0) return null;
   return (
     <>

@@ -4,10 +4,12 @@ export type BackupErrorCode =
   | 'too_large'
   | 'unreadable_file'
   | 'not_a_backup'
+  | 'nested_backup'
   | 'multiple_backups'
   | 'encrypted'
   | 'unsupported_version'
   | 'damaged'
+  | 'media_conflict'
   | 'import_failed'
   | 'export_failed'
   | 'save_failed';
@@ -31,5 +33,17 @@ export class NoSpaceError extends BackupError {
     options?: ErrorOptions,
   ) {
     super('no_space', `requiredBytes ${requiredBytes} exceeds freeBytes ${freeBytes}`, options);
+  }
+}
+
+export class MediaConflictError extends BackupError {
+  constructor(
+    mediaId: string,
+    readonly ownerName: string,
+  ) {
+    super(
+      'media_conflict',
+      `fileName or sizeBytes of media ${mediaId} differs from the local record`,
+    );
   }
 }

@@ -14,8 +14,8 @@ import { buildBackupData, listArchivedMediaFiles } from '../format/backup-data';
 import type { BackupData } from '../format/backup-schema';
 import { countContents, type ContentCounts } from '../format/content-counts';
 import { requireFreeSpace, runGuardedWrite } from '../guarded-write';
-import { describeMissingMedia, type MissingMedia } from '../missing-media';
 import { readRecords } from '../read-records';
+import { summarizeMedia, type MediaSummary } from '../record-names';
 import { buildPiecesCsv } from './pieces-csv';
 
 export const EXPORT_DIRECTORY = `${TEMPORARY_DIRECTORY}/export`;
@@ -26,7 +26,7 @@ export interface BackupArchive {
   sizeBytes: number;
   exportedAt: string;
   contents: ContentCounts;
-  missingMedia: MissingMedia;
+  missingMedia: MediaSummary;
 }
 
 interface TextFile extends FileEntry {
@@ -64,7 +64,7 @@ export async function createBackupArchive(task: BackupTask): Promise<BackupArchi
     },
   );
 
-  const missingMedia = describeMissingMedia(data, missingMediaIds);
+  const missingMedia = summarizeMedia(data, missingMediaIds);
   return { path, name, sizeBytes, exportedAt, contents: countContents(data), missingMedia };
 }
 

@@ -65,9 +65,7 @@ async function saveArchive(
   } catch (cause) {
     await directory.deleteCopy().catch((error) => logError('deleteCopy', error));
     throwIfCanceled(task.signal);
-    // Both values include the temporary archive, which is deleted next.
-    if (freeBytes < sizeBytes)
-      throw new NoSpaceError(2 * sizeBytes, freeBytes + sizeBytes, { cause });
+    if (freeBytes < sizeBytes) throw new NoSpaceError(sizeBytes, freeBytes, { cause });
     throw new BackupError('save_failed', String(cause), { cause });
   }
 }

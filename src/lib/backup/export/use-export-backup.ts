@@ -1,11 +1,11 @@
 import type { BackupServices } from '@/lib/services/backup-services';
 
+import type { BackupTask } from '../backup-task';
 import type { ExportDestination } from '../status/backup-status';
 import { useUpdateBackupStatus } from '../status/use-backup-status';
 import { useBackupTask, type BackupTaskState } from '../use-backup-task';
 import type { BackupArchive } from './create-backup-archive';
 import { exportToDirectory, exportToShareSheet } from './export-backup';
-import type { BackupTask } from '../backup-task';
 
 /** Exports the notebook and records the export. The result is null if the user picks no directory. */
 export function useExportBackup(): BackupTaskState<ExportDestination, BackupArchive | null> {

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 
 import { BackupError } from '../backup-error';
 
+export const ARCHIVE_NAME_PREFIX = 'wareboard-backup';
 export const DATA_FILE_NAME = 'data.json';
 export const CSV_FILE_NAME = 'pieces.csv';
 
@@ -10,7 +11,7 @@ export const MAX_ENTRY_COUNT = 200_000;
 
 /** Returns the archive's file name, with `exportedAt` in local time. */
 export function getArchiveName(exportedAt: string): string {
-  return `wareboard-backup-${dayjs(exportedAt).format('YYYY-MM-DD-HHmmss')}.zip`;
+  return `${ARCHIVE_NAME_PREFIX}-${dayjs(exportedAt).format('YYYY-MM-DD-HHmmss')}.zip`;
 }
 
 export function validateEntryCount(entryCount: number): void {

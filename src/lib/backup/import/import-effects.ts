@@ -7,7 +7,7 @@ import {
   STAGE_ENTITY_NAMES,
   type NotebookRecords,
 } from '../format/notebook-records';
-import { getNumberedTitle } from '../missing-media';
+import { getNumberedTitle } from '../record-names';
 import { diffRecords, type RecordChanges } from './record-changes';
 
 export interface StageRegression {

@@ -46,6 +46,12 @@ function writeWithFlippedBit(entryName) {
   return writeTemporaryFile(bytes);
 }
 
+function writeNestedBackup() {
+  return writeZipEntries({
+    'Pots/wareboard-backup-2027-01-05-183000.zip': fs.readFileSync(archivePath),
+  });
+}
+
 function writeTwoBackups() {
   return writeZipEntries({ ...addPrefix(entries, 'may/'), ...addPrefix(entries, 'june/') });
 }
@@ -56,6 +62,7 @@ describe('importing a bad file', () => {
     ['a zip of other files', 'not_a_backup', () => writeZipEntries({ 'notes.txt': 'notes' })],
     ['the data.json of another app', 'not_a_backup', () => writeZipEntries({ 'data.json': '[]' })],
     ['a file that cannot be read', 'unreadable_file', () => `${archivePath}.missing`],
+    ['a backup inside another zip', 'nested_backup', writeNestedBackup],
     ['two backups in one zip', 'multiple_backups', writeTwoBackups],
     [
       'a newer version',

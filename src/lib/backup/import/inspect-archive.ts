@@ -1,9 +1,10 @@
 import type { ArchiveEntry, Archiver } from '@/lib/services/backup-services';
 import type { StoragePath } from '@/lib/services/file-store';
 
-import { BackupError } from '../backup-error';
+import { BackupError, type BackupErrorCode } from '../backup-error';
 import type { FileSizes } from '../file-sizes';
 import {
+  ARCHIVE_NAME_PREFIX,
   CSV_FILE_NAME,
   DATA_FILE_NAME,
   validateDataFileSize,
@@ -63,14 +64,21 @@ function findDataEntry(entries: ArchiveEntry[]): ArchiveEntry {
   const [nearest, next] = findEntriesNamed(entries, DATA_FILE_NAME).sort(
     (first, second) => getDepth(first) - getDepth(second),
   );
-  if (!nearest) {
-    const hasCsvFile = findEntriesNamed(entries, CSV_FILE_NAME).length > 0;
-    throw new BackupError(hasCsvFile ? 'damaged' : 'not_a_backup', `${DATA_FILE_NAME} is missing`);
-  }
+  if (!nearest) throw new BackupError(getMissingDataCode(entries), `${DATA_FILE_NAME} is missing`);
   if (next && getDepth(next) === getDepth(nearest)) {
     throw new BackupError('multiple_backups', `archive has ${nearest.path} and ${next.path}`);
   }
   return nearest;
+}
+
+/** Identifies an archive that has no data.json by its other entries. */
+function getMissingDataCode(entries: ArchiveEntry[]): BackupErrorCode {
+  if (findEntriesNamed(entries, CSV_FILE_NAME).length > 0) return 'damaged';
+  // A cloud drive wraps a downloaded directory in a zip file of its own.
+  const hasBackupArchive = entries.some(
+    ({ path }) => path.includes(ARCHIVE_NAME_PREFIX) && path.endsWith('.zip'),
+  );
+  return hasBackupArchive ? 'nested_backup' : 'not_a_backup';
 }
 
 function findEntriesNamed(entries: ArchiveEntry[], fileName: string): ArchiveEntry[] {

@@ -16,8 +16,8 @@ import {
   snapshotNotebook,
 } from '@tests/support/test-backup';
 
-import { discardImport, hasLocalOnlyData } from './prepare-import';
 import { describeMerge, describeReplace } from '../text/describe-import';
+import { discardImport, hasLocalOnlyData } from './prepare-import';
 
 async function previewRecords(localRecords, incomingRecords) {
   return previewArchive(
@@ -113,7 +113,7 @@ describe('prepareImport', () => {
       { pieces, media: [buildMedia({ sizeBytes: 301 })] },
     );
 
-    await expect(result).rejects.toMatchObject({ code: 'damaged' });
+    await expect(result).rejects.toMatchObject({ code: 'media_conflict', ownerName: 'Mug #1' });
   });
 });
 

@@ -10,7 +10,6 @@ import { reindexLibrary } from '@/lib/library-index/reindex-library';
 import { reindexAllPieces } from '@/lib/piece-index/reindex-pieces';
 
 import { throwIfCanceled, type BackupTask } from '../backup-task';
-import type { RecordChanges } from './record-changes';
 import {
   BACKUP_TABLES,
   countRecords,
@@ -19,6 +18,7 @@ import {
   type EntityName,
   type NotebookRecord,
 } from '../format/notebook-records';
+import type { RecordChanges } from './record-changes';
 
 /** Applies `changes` with their timestamps as given, then rebuilds the derived tables. */
 export async function writeChanges(

@@ -1,8 +1,17 @@
 import { formatCount } from '@/lib/text/format-text';
 
-import { BackupError, NoSpaceError, type BackupErrorCode } from '../backup-error';
+import {
+  BackupError,
+  MediaConflictError,
+  NoSpaceError,
+  type BackupErrorCode,
+} from '../backup-error';
+import {
+  ARCHIVE_NAME_PREFIX,
+  MAX_DATA_FILE_BYTES,
+  MAX_ENTRY_COUNT,
+} from '../format/archive-layout';
 import { formatFileSize } from './format-contents';
-import { MAX_DATA_FILE_BYTES, MAX_ENTRY_COUNT } from '../format/archive-layout';
 
 export type BackupDirection = 'export' | 'import';
 
@@ -23,7 +32,7 @@ const FAILURE_TEXTS: Record<BackupErrorCode, FailureText> = {
   },
   no_space: {
     title: 'Not enough space',
-    message: 'Free up some space on this phone, then try again.',
+    message: 'Free up space on this phone, then try again.',
   },
   too_large: {
     title: 'This backup is too large',
@@ -35,7 +44,11 @@ const FAILURE_TEXTS: Record<BackupErrorCode, FailureText> = {
   },
   not_a_backup: {
     title: 'This isn’t a Wareboard backup',
-    message: 'Look for a .zip file whose name starts with “wareboard-backup”.',
+    message: `Look for a .zip file whose name starts with “${ARCHIVE_NAME_PREFIX}”.`,
+  },
+  nested_backup: {
+    title: 'Your backup is inside this file',
+    message: `Unzip it once, then choose the .zip file whose name starts with “${ARCHIVE_NAME_PREFIX}”.`,
   },
   multiple_backups: {
     title: 'This file holds several backups',
@@ -51,7 +64,12 @@ const FAILURE_TEXTS: Record<BackupErrorCode, FailureText> = {
   },
   damaged: {
     title: 'This backup is incomplete or damaged',
-    message: 'It may not have finished copying. Download it again, or choose an earlier backup.',
+    message:
+      'It didn’t finish copying, or a file inside it was changed. Download it again, or choose an earlier backup.',
+  },
+  media_conflict: {
+    title: 'A photo or video doesn’t match',
+    message: 'Choose another backup, or delete it from this phone and try again.',
   },
   import_failed: {
     title: 'The import didn’t finish',
@@ -70,11 +88,16 @@ const FAILURE_TEXTS: Record<BackupErrorCode, FailureText> = {
 /** Returns the cause of `error` and the remedy, in the user's words. */
 export function describeFailure(error: unknown, direction: BackupDirection): FailureText {
   if (error instanceof NoSpaceError) {
-    const required = formatFileSize(error.requiredBytes);
+    // Only the difference is meaningful: `freeBytes` excludes temporary files that are now deleted.
     const shortfall = formatFileSize(error.requiredBytes - error.freeBytes);
+    const { title, message } = FAILURE_TEXTS.no_space;
+    return { title, message: `This ${direction} needs ${shortfall} more. ${message}` };
+  }
+  if (error instanceof MediaConflictError) {
+    const { title, message } = FAILURE_TEXTS.media_conflict;
     return {
-      ...FAILURE_TEXTS.no_space,
-      message: `This ${direction} needs ${required} of free space. Free up ${shortfall} on this phone, then try again.`,
+      title,
+      message: `This backup has a different version of one in “${error.ownerName}”. ${message}`,
     };
   }
   return error instanceof BackupError

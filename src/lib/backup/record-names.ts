@@ -3,7 +3,8 @@ import { getMaterialName, getPieceTitle, getRecipeName } from '@/lib/domain/disp
 
 import type { NotebookRecords } from './format/notebook-records';
 
-export interface MissingMedia {
+/** Media files in the terms that users see. */
+export interface MediaSummary {
   fileCount: number;
   /** The pieces, materials, recipes and inspirations that own the files. */
   ownerNames: string[];
@@ -14,14 +15,14 @@ export function getNumberedTitle(piece: Piece): string {
   return piece.title === null ? getPieceTitle(piece) : `${piece.title} #${piece.pieceNumber}`;
 }
 
-export function describeMissingMedia(records: NotebookRecords, mediaIds: string[]): MissingMedia {
-  const missingIds = new Set(mediaIds);
+export function summarizeMedia(records: NotebookRecords, mediaIds: string[]): MediaSummary {
+  const uniqueIds = new Set(mediaIds);
   const ownerIds = new Set(
-    records.media.filter((row) => missingIds.has(row.id)).map((row) => row.ownerId),
+    records.media.filter((row) => uniqueIds.has(row.id)).map((row) => row.ownerId),
   );
   const isOwner = ({ id }: { id: string }): boolean => ownerIds.has(id);
   return {
-    fileCount: missingIds.size,
+    fileCount: uniqueIds.size,
     ownerNames: [
       ...records.pieces.filter(isOwner).map(getNumberedTitle),
       ...records.materials.filter(isOwner).map(getMaterialName),
