@@ -6,13 +6,16 @@ import { BackupError } from '../backup-error';
 import { DATA_FILE_NAME } from './archive-layout';
 import { BACKUP_VERSION, backupDataSchema, type BackupData } from './backup-schema';
 import { findIntegrityViolation } from './integrity';
-import { ENTITY_NAMES, type NotebookRecords } from './notebook-records';
+import { ENTITY_NAMES } from './notebook-records';
 
 /** The part of data.json that no version changes. */
 const versionSchema = z.object({ manifest: z.object({ version: z.int().positive() }) });
 
+/** Derived from the schema, so a column that allows a value which the schema refuses fails to compile. */
+type BackupRecords = Omit<BackupData, 'manifest'>;
+
 /** Returns the contents of data.json. It throws if the importer would refuse them. */
-export function buildBackupData(records: NotebookRecords, missingMediaIds: string[]): BackupData {
+export function buildBackupData(records: BackupRecords, missingMediaIds: string[]): BackupData {
   const manifest = {
     version: BACKUP_VERSION,
     exportedAt: new Date().toISOString(),

@@ -7,7 +7,6 @@ import { CONES } from '@/lib/domain/cones';
 import { LAYER_TYPES, MATERIAL_TYPES } from '@/lib/domain/material-types';
 import { PIECE_STATUSES, STAGES } from '@/lib/domain/stages';
 import { APPLICATION_METHODS, ATMOSPHERES, FORMING_METHODS } from '@/lib/domain/techniques';
-import { COATS_RANGE } from '@/lib/pieces/layers/layer-fields';
 
 import { ENTITY_NAMES, type EntityName, type RecordTypes } from './notebook-records';
 
@@ -124,7 +123,7 @@ export const ENTITY_SCHEMAS = {
       materialText: text,
       type: z.enum(LAYER_TYPES).nullable(),
       method: z.enum(APPLICATION_METHODS).nullable(),
-      coats: z.int().min(COATS_RANGE.min).max(COATS_RANGE.max).nullable(),
+      coats: z.int().positive().nullable(),
       location: text,
       notes: text,
       ...timestamps,
