@@ -52,6 +52,7 @@ export function ExportResultScreen({
             message="It’s in the folder you chose. If that’s on this phone, keep a copy somewhere else, too."
           />
         )}
+        <MissingMediaNotice {...archive.missingMedia} />
         <Card style={{ gap: spacing.xs }}>
           <Text variant="label" isCentered selectable>
             {archive.name}
@@ -60,7 +61,6 @@ export function ExportResultScreen({
             {formatArchiveContents(archive)}
           </Text>
         </Card>
-        <MissingMediaNotice {...archive.missingMedia} />
       </ScreenScrollView>
     </Screen>
   );
