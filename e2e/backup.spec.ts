@@ -1,6 +1,12 @@
 import { expect, test } from '@playwright/test';
 
-import { clickButton, clickControl, launchApp, loadSampleNotebook } from './support/app';
+import {
+  chooseFile,
+  clickButton,
+  clickControl,
+  launchApp,
+  loadSampleNotebook,
+} from './support/app';
 
 /** Returns the path of the downloaded archive. */
 async function exportToFile(page) {
@@ -12,9 +18,7 @@ async function exportToFile(page) {
 }
 
 async function importFile(page, archivePath) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, 'Import a backup');
-  await (await fileChooser).setFiles(archivePath);
+  await chooseFile(page, 'Import a backup', archivePath);
   await clickButton(page, 'Merge into my notebook');
   await clickButton(page, 'Open my notebook');
 }
