@@ -29,11 +29,11 @@ function interceptCalls(service, beforeCall) {
 }
 
 /**
- * Imports `archivePath` into a notebook of `localRecords`, then restarts it. The database, file or
+ * Replaces a notebook of `localRecords` with `archivePath`, then restarts it. The database, file or
  * archiver call at `faultIndex` rejects if `fault` is 'failure', and never returns if it is 'kill'.
  * Returns the restarted notebook, the import's outcome, and the phase of each call.
  */
-export async function importWithFault({ localRecords, archivePath, mode, fault, faultIndex }) {
+export async function importWithFault({ localRecords, archivePath, fault, faultIndex }) {
   const connection = await openSqlJsConnection();
   const fileStore = createNodeFileStore(createTemporaryDirectory());
   const archiver = createNodeArchiver(fileStore);
@@ -60,7 +60,7 @@ export async function importWithFault({ localRecords, archivePath, mode, fault, 
     onProgress: (step) => (phase = PHASES_BY_STEP[step]),
   };
   await writeRecords(task, localRecords);
-  const settled = importArchive(task, archivePath, mode).then(
+  const settled = importArchive(task, archivePath, 'replace').then(
     () => 'resolved',
     () => 'rejected',
   );
