@@ -29,43 +29,57 @@ export interface BackupArchive {
   missingMedia: MediaSummary;
 }
 
-interface TextFile extends FileEntry {
+interface SourceFile extends FileEntry {
   path: StoragePath;
-  text: string;
+}
+
+interface ArchiveSources extends Pick<BackupArchive, 'exportedAt' | 'contents' | 'missingMedia'> {
+  files: SourceFile[];
 }
 
 /** Writes a verified archive of the notebook in `EXPORT_DIRECTORY`, in place of the previous one. */
 export async function createBackupArchive(task: BackupTask): Promise<BackupArchive> {
-  const { fileStore } = task;
   beginStep(task, 'read');
-  await fileStore.deleteDirectory(EXPORT_DIRECTORY);
+  await task.fileStore.deleteDirectory(EXPORT_DIRECTORY);
+  const { files, ...summary } = await prepareSources(task);
 
-  const data = await readBackupData(task);
-  const dataFile = buildTextFile(DATA_FILE_NAME, JSON.stringify(data));
-  const csvFile = buildTextFile(CSV_FILE_NAME, buildPiecesCsv(data));
-  const mediaFiles = listArchivedMediaFiles(data);
-  const files = [dataFile, csvFile, ...mediaFiles];
-  validateDataFileSize(dataFile.sizeBytes);
-  validateEntryCount(files.length);
-
-  // The text files are on disk twice: as sources and as entries.
-  const requiredBytes = sumSizes(files) + sumSizes([dataFile, csvFile]);
-  await requireFreeSpace(fileStore, requiredBytes);
-
-  const { exportedAt, missingMediaIds } = data.manifest;
-  const name = getArchiveName(exportedAt);
+  const name = getArchiveName(summary.exportedAt);
   const path: StoragePath = `${EXPORT_DIRECTORY}/${name}`;
   const sizeBytes = await runGuardedWrite(
     task,
-    { sizeBytes: requiredBytes, failureCode: 'export_failed' },
+    { sizeBytes: sumSizes(files), failureCode: 'export_failed' },
     async () => {
-      await packArchive(task, path, [dataFile, csvFile], mediaFiles);
+      await packArchive(task, path, files);
       return verifyArchive(task, path, files);
     },
   );
+  return { ...summary, path, name, sizeBytes };
+}
 
+/** Writes data.json and pieces.csv. It returns no records, so their memory is free during packing. */
+async function prepareSources(task: BackupTask): Promise<ArchiveSources> {
+  const data = await readBackupData(task);
+  const dataFile = buildTextFile(DATA_FILE_NAME, JSON.stringify(data));
+  const textFiles = [dataFile, buildTextFile(CSV_FILE_NAME, buildPiecesCsv(data))];
+  const textSources = textFiles.map(({ source }) => source);
+  const mediaSources = listArchivedMediaFiles(data).map((file) => ({
+    ...file,
+    path: getMediaPath(file.name),
+  }));
+  const files = [...textSources, ...mediaSources];
+  validateDataFileSize(dataFile.source.sizeBytes);
+  validateEntryCount(files.length);
+
+  // The text files are on disk twice: as sources and as entries.
+  const sizeBytes = sumSizes(files) + sumSizes(textSources);
+  await requireFreeSpace(task.fileStore, sizeBytes);
+  await runGuardedWrite(task, { sizeBytes, failureCode: 'export_failed' }, async () => {
+    for (const { source, text } of textFiles) await task.fileStore.writeText(source.path, text);
+  });
+
+  const { exportedAt, missingMediaIds } = data.manifest;
   const missingMedia = summarizeMedia(data, missingMediaIds);
-  return { path, name, sizeBytes, exportedAt, contents: countContents(data), missingMedia };
+  return { files, exportedAt, contents: countContents(data), missingMedia };
 }
 
 async function readBackupData({ database, fileStore }: BackupTask): Promise<BackupData> {
@@ -77,26 +91,20 @@ async function readBackupData({ database, fileStore }: BackupTask): Promise<Back
   return buildBackupData(records, missingMediaIds);
 }
 
-function buildTextFile(name: string, text: string): TextFile {
+function buildTextFile(name: string, text: string): { source: SourceFile; text: string } {
   const sizeBytes = new TextEncoder().encode(text).length;
-  return { name, path: `${EXPORT_DIRECTORY}/${name}`, text, sizeBytes };
+  return { source: { name, path: `${EXPORT_DIRECTORY}/${name}`, sizeBytes }, text };
 }
 
 async function packArchive(
   task: BackupTask,
   archivePath: StoragePath,
-  textFiles: TextFile[],
-  mediaFiles: FileEntry[],
+  files: SourceFile[],
 ): Promise<void> {
   const { fileStore, archiver, signal, onProgress } = task;
-  for (const file of textFiles) await fileStore.writeText(file.path, file.text);
-
   beginStep(task, 'pack');
-  const totalBytes = sumSizes([...textFiles, ...mediaFiles]);
-  const sourcePaths = [
-    ...textFiles.map((file) => file.path),
-    ...mediaFiles.map((file) => getMediaPath(file.name)),
-  ];
+  const totalBytes = sumSizes(files);
+  const sourcePaths = files.map((file) => file.path);
   await pollFileSize(
     fileStore,
     archivePath,

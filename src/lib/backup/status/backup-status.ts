@@ -9,7 +9,7 @@ import { contentCountsSchema } from '../format/content-counts';
 import { BACKUP_TABLES } from '../format/notebook-records';
 
 export const BACKUP_STATUS_STORAGE_KEY = 'backup-status';
-export const REMINDER_INTERVAL_DAYS = 30;
+const REMINDER_INTERVAL_DAYS = 30;
 
 const lastExportSchema = z.object({
   destination: z.enum(['file', 'share']),
