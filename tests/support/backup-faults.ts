@@ -76,3 +76,11 @@ async function restartNotebook(connection, fileStore) {
   await deleteTemporaryFiles(notebook);
   return notebook;
 }
+
+/** Makes `notebook[service][functionName]` reject and leave no free space. */
+export function fillDiskDuring(notebook, service, functionName) {
+  jest.spyOn(notebook[service], functionName).mockImplementation(async () => {
+    jest.spyOn(notebook.fileStore, 'getFreeBytes').mockResolvedValue(0);
+    throw new Error('ENOSPC');
+  });
+}

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 
 import { getMediaPath, getThumbnailPath } from '@/lib/media/media-paths';
 import { createPickedDirectory } from '@dev/fakes/backup/node-pickers';
+import { fillDiskDuring } from '@tests/support/backup-faults';
 import { buildFullRecords } from '@tests/support/backup-records';
 import { readZipEntries } from '@tests/support/backup-zipfile';
 import { createTemporaryDirectory } from '@tests/support/temporary-directory';
@@ -115,6 +116,17 @@ describe('exportToDirectory', () => {
       code: 'no_space',
     });
     expect(writeText).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['fileStore', 'writeText'],
+    ['archiver', 'createArchive'],
+  ])('reports a disk that fills during %s.%s', async (service, functionName) => {
+    fillDiskDuring(notebook, service, functionName);
+
+    await expect(exportToDirectory(notebook, pickedDirectory)).rejects.toMatchObject({
+      code: 'no_space',
+    });
   });
 
   it('saves nothing if the archiver silently skips a file', async () => {

@@ -1,5 +1,8 @@
 import fs from 'node:fs';
 
+import { sql } from 'drizzle-orm';
+
+import { fillDiskDuring } from '@tests/support/backup-faults';
 import { buildFullRecords, buildMedia, buildPiece } from '@tests/support/backup-records';
 import { addPrefix, readZipEntries, writeZipEntries } from '@tests/support/backup-zipfile';
 import {
@@ -174,6 +177,21 @@ describe('importing without enough space', () => {
     });
   });
 
+  it('changes nothing if SQLite runs out of space during the commit', async () => {
+    const largeArchivePath = await exportRecords({
+      pieces: [buildPiece({ title: 'Mug'.repeat(10_000) })],
+      media: [buildMedia()],
+    });
+    const expectedSnapshot = await snapshotNotebook(notebook);
+    // SQLite raises this limit to the current size, so the database cannot grow.
+    await notebook.database.runQuery((executor) => executor.run(sql`pragma max_page_count = 1`));
+
+    await expect(importArchive(notebook, largeArchivePath)).rejects.toMatchObject({
+      code: 'import_failed',
+    });
+    expect(await snapshotNotebook(notebook)).toEqual(expectedSnapshot);
+  });
+
   it.each([
     ['fileStore', 'copyFile'],
     ['archiver', 'extractEntries'],
@@ -182,10 +200,7 @@ describe('importing without enough space', () => {
     'reports a disk that fills during %s.%s and changes nothing',
     async (service, functionName) => {
       const expectedSnapshot = await snapshotNotebook(notebook);
-      jest.spyOn(notebook[service], functionName).mockImplementation(async () => {
-        jest.spyOn(notebook.fileStore, 'getFreeBytes').mockResolvedValue(0);
-        throw new Error('ENOSPC');
-      });
+      fillDiskDuring(notebook, service, functionName);
 
       await expect(importArchive(notebook, archivePath)).rejects.toMatchObject({
         code: 'no_space',
