@@ -16,8 +16,8 @@ import {
   snapshotNotebook,
 } from '@tests/support/test-backup';
 
-import { describeMerge, describeReplace } from '../text/describe-import';
 import { discardImport, hasLocalOnlyData } from './prepare-import';
+import { describeMerge, describeReplace } from '../text/describe-import';
 
 async function previewRecords(localRecords, incomingRecords) {
   return previewArchive(

@@ -10,6 +10,7 @@ import { reindexLibrary } from '@/lib/library-index/reindex-library';
 import { reindexAllPieces } from '@/lib/piece-index/reindex-pieces';
 
 import { throwIfCanceled, type BackupTask } from '../backup-task';
+import type { RecordChanges } from './record-changes';
 import {
   BACKUP_TABLES,
   countRecords,
@@ -18,7 +19,6 @@ import {
   type EntityName,
   type NotebookRecord,
 } from '../format/notebook-records';
-import type { RecordChanges } from './record-changes';
 
 /** Applies `changes` with their timestamps as given, then rebuilds the derived tables. */
 export async function writeChanges(

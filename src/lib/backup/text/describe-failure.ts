@@ -6,12 +6,12 @@ import {
   NoSpaceError,
   type BackupErrorCode,
 } from '../backup-error';
+import { formatFileSize } from './format-contents';
 import {
   ARCHIVE_NAME_PREFIX,
   MAX_DATA_FILE_BYTES,
   MAX_ENTRY_COUNT,
 } from '../format/archive-layout';
-import { formatFileSize } from './format-contents';
 
 export type BackupDirection = 'export' | 'import';
 
