@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
-import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { useInputStyles } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { SuggestionChips } from '@/components/ui/suggestion-chips';
 import { Text } from '@/components/ui/text';
-import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing, useColors } from '@/components/ui/theme';
+import { TextInput, type TextInputProps } from '@/components/ui/text-input';
+import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/touchable';
 import { findCompletions } from '@/lib/library/name-lists';
 import { RECIPE_UNIT_SYMBOLS } from '@/lib/recipes/recipe-fields';
@@ -136,21 +136,10 @@ interface LineInputProps extends TextInputProps {
   name: `${LineListName}.${number}.${'ingredient' | 'amount'}`;
 }
 
-function LineInput({ form, name, style, ...props }: LineInputProps): ReactNode {
-  const colors = useColors();
-  const inputStyles = useInputStyles();
+function LineInput({ form, name, ...props }: LineInputProps): ReactNode {
   const { ref, value, onChange } = useController({ control: form.control, name }).field;
   return (
-    <TextInput
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      autoCorrect={false}
-      placeholderTextColor={colors.textSecondary}
-      cursorColor={colors.primary}
-      style={[inputStyles.text, style]}
-      {...props}
-    />
+    <TextInput ref={ref} value={value} onChangeText={onChange} autoCorrect={false} {...props} />
   );
 }
 

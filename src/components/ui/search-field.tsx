@@ -1,17 +1,11 @@
 import type { ReactNode } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useInputStyles } from './field';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
-import {
-  createStylesHook,
-  MAX_FONT_SCALE,
-  MIN_TOUCH_SIZE,
-  radii,
-  spacing,
-  useColors,
-} from './theme';
+import { TextInput, type TextInputProps } from './text-input';
+import { createStylesHook, MIN_TOUCH_SIZE, radii, spacing } from './theme';
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -24,7 +18,6 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function SearchField({ label, style, ...props }: SearchFieldProps): ReactNode {
-  const colors = useColors();
   const styles = useStyles();
   const inputStyles = useInputStyles();
   return (
@@ -34,14 +27,10 @@ export function SearchField({ label, style, ...props }: SearchFieldProps): React
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.textSecondary}
-        cursorColor={colors.primary}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
-        style={inputStyles.text}
         {...props}
       />
       {props.value !== '' && (

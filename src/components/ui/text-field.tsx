@@ -1,14 +1,13 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Field, useInputStyles, type FieldProps } from './field';
 import { Text } from './text';
-import { MAX_FONT_SCALE, useColors } from './theme';
+import { TextInput, type TextInputProps } from './text-input';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   /** A unit shown after the text, such as "cm". */
   suffix?: string;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -21,7 +20,6 @@ export function TextField({
   onBlur,
   ...props
 }: TextFieldProps): ReactNode {
-  const colors = useColors();
   const inputStyles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -37,10 +35,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint ?? suffix}
-          placeholderTextColor={colors.textSecondary}
-          cursorColor={colors.primary}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[inputStyles.text, props.multiline && styles.multiline, style]}
+          style={[props.multiline && styles.multiline, style]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

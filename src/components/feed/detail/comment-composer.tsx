@@ -1,10 +1,11 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useFormState } from 'react-hook-form';
-import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useInputStyles } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { TextInput, type TextInputProps } from '@/components/ui/text-input';
 import { MIN_TOUCH_SIZE, spacing, useColors } from '@/components/ui/theme';
 import { useDiscardGuard } from '@/components/ui/use-discard-guard';
 import { getApiErrorMessage } from '@/lib/api/api-error';
@@ -13,7 +14,7 @@ import type { CommentForm } from '@/lib/feed/use-comment-form';
 interface CommentComposerProps {
   form: CommentForm;
   onSend: (body: string) => Promise<void>;
-  inputRef: Ref<TextInput>;
+  inputRef: TextInputProps['ref'];
 }
 
 /** The text is cleared only after `onSend` succeeds. */
@@ -52,13 +53,11 @@ export function CommentComposer({ form, onSend, inputRef }: CommentComposerProps
             ref={inputRef}
             aria-label="Add a comment"
             placeholder="Add a comment"
-            placeholderTextColor={colors.textSecondary}
-            cursorColor={colors.primary}
             multiline
             numberOfLines={text === '' ? 1 : undefined}
             value={text}
             onChangeText={changeText}
-            style={[inputStyles.text, styles.input]}
+            style={styles.input}
           />
         </View>
         {isSubmitting ? (

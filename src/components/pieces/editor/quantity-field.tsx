@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Field, useInputStyles } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
 import { SuggestionChips } from '@/components/ui/suggestion-chips';
+import { TextInput } from '@/components/ui/text-input';
 import { spacing, typography } from '@/components/ui/theme';
 import { MAX_BATCH_SIZE } from '@/lib/pieces/create-pieces';
 import { parseQuantity } from '@/lib/pieces/piece-editor-schema';
@@ -38,7 +39,7 @@ export function QuantityField({ control }: { control: PieceEditorControl }): Rea
             selectTextOnFocus
             value={value}
             onChangeText={onChange}
-            style={[inputStyles.text, styles.input]}
+            style={styles.input}
           />
           <IconButton
             icon="add"
