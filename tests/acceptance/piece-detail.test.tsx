@@ -1,10 +1,10 @@
 import { screen, userEvent } from 'expo-router/testing-library';
 
 import { getToday } from '@/lib/dates/calendar-date';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/lib/feedback/double-tap';
 import { listOwnerMedia } from '@/lib/media/list-media';
 import { createPieces } from '@/lib/pieces/create-pieces';
 import { getPieceDetail } from '@/lib/pieces/detail/piece-detail';
-import { ADVANCE_THROTTLE_MS } from '@/lib/pieces/use-advance-pieces';
 import { fillField, pressButton, pressControl } from '@tests/support/interactions';
 import { findStageChip, openNewPiece, openPiece } from '@tests/support/open-piece-detail';
 import { advanceTime, createTestApp } from '@tests/support/render-app';
@@ -17,7 +17,7 @@ describe('Piece Detail', () => {
 
     for (let pressCount = 0; pressCount < 4; pressCount++) {
       await pressButton('Advance to next stage');
-      await advanceTime(ADVANCE_THROTTLE_MS);
+      await advanceTime(DOUBLE_TAP_INTERVAL_MS);
     }
 
     expect(await findStageChip('Finished · Completed')).toBeVisible();

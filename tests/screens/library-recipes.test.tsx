@@ -1,8 +1,8 @@
 import { getStringAsync } from 'expo-clipboard';
 import { screen, userEvent, within } from 'expo-router/testing-library';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/lib/feedback/double-tap';
 import { countUsingPieces } from '@/lib/library/usage';
-import { ADVANCE_THROTTLE_MS } from '@/lib/pieces/use-advance-pieces';
 import { parseRecipeText } from '@/lib/recipes/parse-recipe-text';
 import { listRecipes } from '@/lib/recipes/recipes';
 import { fillField, pressButton, pressControl, typeText } from '@tests/support/interactions';
@@ -29,7 +29,7 @@ async function openLeachRecipe(subpath = '') {
   const recipe = await createTestRecipe(app.database, { name: 'Leach', lines: LEACH_LINES });
   await renderApp(app, `/recipes/${recipe.id}${subpath}`);
   await screen.findByText('Base');
-  await advanceTime(ADVANCE_THROTTLE_MS);
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   return recipe;
 }
 

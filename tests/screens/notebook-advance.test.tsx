@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { getDateDaysAgo } from '@/lib/dates/calendar-date';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/lib/feedback/double-tap';
 import { PIECES_PER_PAGE } from '@/lib/pieces/list/list-pieces';
-import { ADVANCE_THROTTLE_MS } from '@/lib/pieces/use-advance-pieces';
 import { pressButton, pressControl } from '@tests/support/interactions';
 import { getLoadedCards, loadNextPage } from '@tests/support/notebook-screen';
 import { advanceTime, createTestApp, renderApp } from '@tests/support/render-app';
@@ -66,9 +66,9 @@ describe('Advance on a card', () => {
     const button = await screen.findByRole('button', { name: /^Advance Mug #1/ });
 
     fireEvent.press(button);
-    await advanceTime(ADVANCE_THROTTLE_MS - 1);
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS - 1);
     fireEvent.press(button);
-    await advanceTime(ADVANCE_THROTTLE_MS);
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 
     expect(await listStoredPieces(app.database)).toMatchObject([{ stage: 'trimmed' }]);
   });
@@ -77,7 +77,7 @@ describe('Advance on a card', () => {
     await renderMugs(1);
 
     fireEvent.press(await screen.findByRole('button', { name: /^Advance Mug #1/ }));
-    await advanceTime(ADVANCE_THROTTLE_MS - 1);
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS - 1);
 
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
@@ -163,7 +163,7 @@ describe('the list after Advance', () => {
     const app = await renderMugs(1);
     await pressButton(/^Mug #1, /);
     await screen.findByRole('tab', { name: 'Summary' });
-    await advanceTime(ADVANCE_THROTTLE_MS);
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
     const pageStatement = expect.stringContaining('order by "piece_index"."creationSortKey"');
 
     const coveredStatements = await recordStatements(app, () =>

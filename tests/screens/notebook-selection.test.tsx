@@ -1,8 +1,8 @@
 import { act, screen, userEvent, waitFor } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/lib/feedback/double-tap';
 import { createPieces } from '@/lib/pieces/create-pieces';
-import { ADVANCE_THROTTLE_MS } from '@/lib/pieces/use-advance-pieces';
 import { fillField, pressButton, pressControl } from '@tests/support/interactions';
 import { getCardTitles } from '@tests/support/notebook-screen';
 import { advanceTime, createTestApp, renderApp } from '@tests/support/render-app';
@@ -42,7 +42,7 @@ describe('a batch', () => {
 
     for (const [role, name] of taps) {
       await pressControl(role, name);
-      await advanceTime(ADVANCE_THROTTLE_MS);
+      await advanceTime(DOUBLE_TAP_INTERVAL_MS);
     }
 
     expect(taps.length).toBeLessThanOrEqual(15);

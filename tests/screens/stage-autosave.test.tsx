@@ -1,8 +1,8 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import { NOTES_DEBOUNCE_MS } from '@/components/pieces/stages/stage-controls';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/lib/feedback/double-tap';
 import * as stageRecordHooks from '@/lib/pieces/stage-records/use-stage-records';
-import { ADVANCE_THROTTLE_MS } from '@/lib/pieces/use-advance-pieces';
 import { FakePager } from '@dev/fakes/fake-pager';
 import { setAppState } from '@tests/support/app-state';
 import { fillField, pressButton, pressControl, typeText } from '@tests/support/interactions';
@@ -117,7 +117,7 @@ describe('an invalid measurement', () => {
     ['the stage menu', moveToGlazed],
   ])('is reported after %s hides it', async (_description, performAction) => {
     await performAction();
-    await advanceTime(ADVANCE_THROTTLE_MS);
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 
     expect(
       await screen.findByText('Height wasn’t saved. Enter 0.1 cm to 200 cm.'),

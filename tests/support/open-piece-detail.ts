@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { ADVANCE_THROTTLE_MS } from '@/lib/pieces/use-advance-pieces';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/lib/feedback/double-tap';
 
 import { pressButton } from './interactions';
 import { advanceTime, createTestApp, renderApp } from './render-app';
@@ -10,7 +10,7 @@ import { createTestPiece } from './test-records';
 export async function openPiece(app, piece) {
   await renderApp(app, `/pieces/${piece.id}`);
   await screen.findByRole('tab', { name: 'Summary' });
-  await advanceTime(ADVANCE_THROTTLE_MS);
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 }
 
 /** Launches a new app on the Piece Detail of a new piece that has `fields`. */

@@ -2,6 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useRef, useState } from 'react';
 
 import { logError } from '@/lib/errors/log-error';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/lib/feedback/double-tap';
 import { dismissToast, showToastUnlessError } from '@/lib/feedback/toast';
 import { useNotebookMutation } from '@/lib/notebook/use-notebook-mutation';
 
@@ -14,11 +15,9 @@ import {
 } from './advance-pieces';
 import { refreshCardsInPlace, restoreCards } from './list/card-cache';
 
-export const ADVANCE_THROTTLE_MS = 300;
-
 interface AdvanceAction {
   advance: (pieceIds: readonly string[]) => void;
-  /** True for `ADVANCE_THROTTLE_MS` after a call, so that a double tap advances once. */
+  /** True for `DOUBLE_TAP_INTERVAL_MS` after a call, so that a double tap advances once. */
   isDisabled: boolean;
 }
 
@@ -38,7 +37,7 @@ export function useAdvancePieces(): AdvanceAction {
     (result) => {
       // The toast can cover the button, where the second tap of a double tap would press Undo.
       const undo = (): void => undoMutation.mutate(result);
-      setTimeout(() => showAdvanceToast(result, undo), ADVANCE_THROTTLE_MS);
+      setTimeout(() => showAdvanceToast(result, undo), DOUBLE_TAP_INTERVAL_MS);
     },
     refreshCardsInPlace,
   );
@@ -48,7 +47,7 @@ export function useAdvancePieces(): AdvanceAction {
     const timeout = setTimeout(() => {
       isThrottledRef.current = false;
       setIsThrottled(false);
-    }, ADVANCE_THROTTLE_MS);
+    }, DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timeout);
   }, [isThrottled]);
 

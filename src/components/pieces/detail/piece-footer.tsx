@@ -7,12 +7,11 @@ import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/components/ui/theme';
+import { useDoubleTapGuard } from '@/components/ui/use-double-tap-guard';
 import type { Piece } from '@/lib/database/schema';
 import { getNextStage, STAGE_LABELS } from '@/lib/domain/stages';
 import { useAdvancePieces } from '@/lib/pieces/use-advance-pieces';
 import { useResumePiece } from '@/lib/pieces/use-piece-actions';
-
-import { useDoubleTapGuard } from './use-double-tap-guard';
 
 /** In a shorter window, the fields need the caption's space. */
 const MIN_CAPTION_WINDOW_HEIGHT = 600;

@@ -1,10 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { ADVANCE_THROTTLE_MS } from '@/lib/pieces/use-advance-pieces';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/lib/feedback/double-tap';
 
 /**
- * Returns true for `ADVANCE_THROTTLE_MS` after the screen gains focus or `actionKey` changes. A tap
+ * Returns true for `DOUBLE_TAP_INTERVAL_MS` after the screen gains focus or `actionKey` changes. A tap
  * in that interval is the second half of a double tap on the button that had the same position.
  */
 export function useDoubleTapGuard(actionKey: string): boolean {
@@ -12,7 +12,7 @@ export function useDoubleTapGuard(actionKey: string): boolean {
 
   useFocusEffect(
     useCallback(() => {
-      const timeout = setTimeout(() => setEnabledKey(actionKey), ADVANCE_THROTTLE_MS);
+      const timeout = setTimeout(() => setEnabledKey(actionKey), DOUBLE_TAP_INTERVAL_MS);
       return () => {
         clearTimeout(timeout);
         setEnabledKey(null);
