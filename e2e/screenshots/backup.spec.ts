@@ -1,5 +1,6 @@
 import { test } from '@playwright/test';
 
+import { captureScreen } from './capture-screen';
 import {
   chooseFile,
   clickButton,
@@ -7,7 +8,6 @@ import {
   launchApp,
   loadSampleNotebook,
 } from '../support/app';
-import { captureScreen } from './capture-screen';
 
 test.beforeEach(async ({ page }) => {
   await launchApp(page);

@@ -16,18 +16,16 @@ const CONTROL_SELECTOR = ['button', 'tab', 'radio', 'checkbox', 'link']
 
 /** Returns the visible controls that have no accessible name or are too small to touch. */
 function findInaccessibleControls(page) {
-  return page
-    .locator(CONTROL_SELECTOR)
-    .evaluateAll(
-      (controls, minSize) =>
-        controls
-          .map((control) => ({
-            name: control.ariaLabel ?? control.textContent,
-            size: Math.min(control.offsetWidth, control.offsetHeight),
-          }))
-          .filter(({ name, size }) => !/\w/.test(name) || size < minSize),
-      MIN_TOUCH_SIZE,
-    );
+  return page.locator(CONTROL_SELECTOR).evaluateAll(
+    (controls, minSize) =>
+      controls
+        .map((control) => ({
+          name: control.ariaLabel ?? control.textContent,
+          size: Math.min(control.offsetWidth, control.offsetHeight),
+        }))
+        .filter(({ name, size }) => !/\w/.test(name) || size < minSize),
+    MIN_TOUCH_SIZE,
+  );
 }
 
 /** Waits for `expectedText`, then saves the screen at each size and in each color scheme. */
@@ -39,7 +37,10 @@ export async function captureScreen(page, name, expectedText) {
     for (const colorScheme of ['dark', 'light']) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_DURATION_MS);
-      await page.screenshot({ path: `screenshots/${viewport.width}-${colorScheme}/${name}.png` });
+      await page.screenshot({
+        path: `screenshots/${viewport.width}-${colorScheme}/${name}.png`,
+        style: '.preview-controls { display: none }',
+      });
     }
   }
   expect.soft(await findInaccessibleControls(page), name).toEqual([]);

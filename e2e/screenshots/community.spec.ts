@@ -1,5 +1,6 @@
 import { MODERATOR_EMAIL } from '@dev/server/test-server';
 
+import { captureScreen } from './capture-screen';
 import {
   clickButton,
   clickControl,
@@ -9,7 +10,6 @@ import {
 } from '../support/app';
 import { locatePostCards, signInToFeed } from '../support/community';
 import { test } from '../support/fixtures';
-import { captureScreen } from './capture-screen';
 
 test('a new member', async ({ apiServer, launchDevice }) => {
   const page = await launchDevice();

@@ -1,5 +1,6 @@
 import { test } from '@playwright/test';
 
+import { captureScreen } from './capture-screen';
 import {
   clickButton,
   clickControl,
@@ -8,7 +9,6 @@ import {
   loadSampleNotebook,
   openPiece,
 } from '../support/app';
-import { captureScreen } from './capture-screen';
 
 test.beforeEach(async ({ page }) => {
   await launchApp(page);

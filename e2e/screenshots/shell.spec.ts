@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
-import { clickButton, clickControl } from '../support/app';
 import { captureScreen } from './capture-screen';
+import { clickButton, clickControl } from '../support/app';
 
 test('a fresh install', async ({ page }) => {
   await page.goto('/');

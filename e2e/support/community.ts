@@ -29,16 +29,6 @@ export async function signInToFeed(page, apiServer, email) {
   await expect(page.getByTestId('post-card').first()).toBeVisible();
 }
 
-/** Requires the sample notebook. */
-export async function shareSamplePiece(page, caption) {
-  await clickControl(page, 'tab', 'Notebook');
-  await page.getByText('Tall bottle').click();
-  await clickButton(page, 'More actions');
-  await clickButton(page, 'Share to Feed');
-  await page.getByRole('textbox', { name: 'Caption' }).fill(caption);
-  await clickButton(page, 'Post');
-}
-
 /** Matches the cards on the visible screen that contain `text`. */
 export function locatePostCards(page, text) {
   return page.getByTestId('post-card').filter({ hasText: text, visible: true });
