@@ -12,6 +12,8 @@ describe('nativeFileStore', () => {
   it.each([
     ['documents/media/a.jpg', 'file:///mock/document/media/a.jpg'],
     ['cache/thumbnails/a.jpg', 'file:///mock/cache/thumbnails/a.jpg'],
+    ['cache/Backup [old]/a.jpg', 'file:///mock/cache/Backup%20%5Bold%5D/a.jpg'],
+    ['cache/^6|100%/a.jpg', 'file:///mock/cache/%5E6%7C100%25/a.jpg'],
   ])('resolves %s', (path, expected) => {
     expect(store.resolveUri(path)).toBe(expected);
   });

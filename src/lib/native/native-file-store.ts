@@ -2,17 +2,19 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStore, StoragePath } from '@/lib/services/file-store';
 
-function splitPath(path: StoragePath): [Directory, ...string[]] {
+function resolveUri(path: StoragePath): string {
   const [root, ...segments] = path.split('/');
-  return [root === 'cache' ? Paths.cache : Paths.document, ...segments];
+  const uri = Paths.join(root === 'cache' ? Paths.cache : Paths.document, ...segments);
+  // Paths.join does not encode these characters, and Android's URI.create throws on them.
+  return uri.replace(/[[\]|^]/g, encodeURIComponent);
 }
 
 function getFile(path: StoragePath): File {
-  return new File(...splitPath(path));
+  return new File(resolveUri(path));
 }
 
 function getDirectory(path: StoragePath): Directory {
-  return new Directory(...splitPath(path));
+  return new Directory(resolveUri(path));
 }
 
 function prepareDestination(path: StoragePath): File {
@@ -26,7 +28,7 @@ function deleteIfExists(entry: File | Directory): void {
 }
 
 export const nativeFileStore: FileStore = {
-  resolveUri: (path) => Paths.join(...splitPath(path)),
+  resolveUri,
   getFileSize: async (path) => {
     const file = getFile(path);
     return file.exists ? file.size : null;
