@@ -28,7 +28,7 @@ export interface TestServer {
 }
 
 /** Waits for the sign-in code sent to `email`, and deletes its file so that it is read once. */
-export async function readSignInCode(codeDirectory: string, email: string): Promise<string> {
+async function readSignInCode(codeDirectory: string, email: string): Promise<string> {
   const codePath = path.join(codeDirectory, email.trim().toLowerCase());
   for (let elapsedMs = 0; !existsSync(codePath); elapsedMs += CODE_POLL_INTERVAL_MS) {
     if (elapsedMs >= CODE_TIMEOUT_MS) {

@@ -26,7 +26,7 @@ export default function SettingsRoute(): ReactNode {
   return (
     <Screen header={<ScreenHeader title="Settings" />}>
       <ScreenScrollView>
-        <Field label="Size" hint="You can always type another unit, like 4 1/2 in or 12 cm.">
+        <Field label="Size" hint="Inches take decimals or fractions, like 4 1/2.">
           <SegmentedControl
             label="Size"
             options={LENGTH_OPTIONS}

@@ -19,7 +19,7 @@ export function buildFolder(fields = {}) {
   return { id: 'folder-1', name: 'Tuesday class', ...timestamps, ...fields };
 }
 
-export function buildMaterial(fields = {}) {
+function buildMaterial(fields = {}) {
   const nullFields = buildNullFields('brand', 'type', 'minCone', 'maxCone', 'notes');
   return { id: 'material-1', product: 'Speckled buff', ...nullFields, ...timestamps, ...fields };
 }

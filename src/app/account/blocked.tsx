@@ -7,7 +7,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 
 export default function BlockedAccountsRoute(): ReactNode {
   return (
-    <Screen header={<ScreenHeader title="Blocked accounts" />}>
+    <Screen header={<ScreenHeader title="Blocked Accounts" />}>
       <SessionGate>
         <BlockedAccountList />
       </SessionGate>

@@ -6,7 +6,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 
 export default function ProfileRoute(): ReactNode {
   return (
-    <SessionGate header={<ScreenHeader title="Edit profile" />}>
+    <SessionGate header={<ScreenHeader title="Edit Profile" />}>
       <ProfileEditor />
     </SessionGate>
   );

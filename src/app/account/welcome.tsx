@@ -10,6 +10,6 @@ export default function WelcomeRoute(): ReactNode {
   const { session, isLoading } = useAccountState();
   if (session) return <WelcomeForm key={session.id} session={session} />;
   return (
-    <Screen header={<ScreenHeader title="Your profile" />}>{!isLoading && <SignInPrompt />}</Screen>
+    <Screen header={<ScreenHeader title="Your Profile" />}>{!isLoading && <SignInPrompt />}</Screen>
   );
 }

@@ -64,7 +64,7 @@ export function CodeStep({ email, onVerified, onChangeEmail }: CodeStepProps): R
 
   return (
     <Screen
-      header={<ScreenHeader title="Sign in" />}
+      header={<ScreenHeader title="Sign In" />}
       footer={
         <Button
           label="Continue"

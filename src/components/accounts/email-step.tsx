@@ -41,7 +41,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
 
   return (
     <Screen
-      header={<ScreenHeader title="Sign in" />}
+      header={<ScreenHeader title="Sign In" />}
       footer={<Button label="Send code" isLoading={formState.isSubmitting} onPress={submitForm} />}
     >
       <ScreenScrollView>

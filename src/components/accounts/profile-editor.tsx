@@ -35,7 +35,7 @@ export function ProfileEditor(): ReactNode {
 
   return (
     <Screen
-      header={<ScreenHeader title="Edit profile" />}
+      header={<ScreenHeader title="Edit Profile" />}
       footer={
         <Button
           label="Save"

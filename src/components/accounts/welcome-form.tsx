@@ -35,7 +35,7 @@ export function WelcomeForm({ session }: { session: Session }): ReactNode {
 
   return (
     <Screen
-      header={<ScreenHeader title="Your profile" />}
+      header={<ScreenHeader title="Your Profile" />}
       footer={
         <Button
           label="Agree and join"

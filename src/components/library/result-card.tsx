@@ -42,7 +42,7 @@ export function ResultCard({ result }: { result: PieceResult }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  progress: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  progress: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   progressText: { flex: 1 },
   stageDot: { width: 8, height: 8, borderRadius: radii.pill },
 });

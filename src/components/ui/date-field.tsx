@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   formatCalendarDate,
@@ -17,6 +17,9 @@ import { FieldButton } from './field-button';
 import { Sheet } from './sheet';
 import { spacing } from './theme';
 
+/** In a narrower window, a date with its year and the icon do not fit a half-width field. */
+const MIN_WIDTH_FOR_ICON = 340;
+
 interface DateFieldProps extends FieldProps {
   value: CalendarDate | null;
   onChange: (date: CalendarDate) => void;
@@ -26,6 +29,7 @@ interface DateFieldProps extends FieldProps {
 
 export function DateField({ value, onChange, onClear, ...fieldProps }: DateFieldProps): ReactNode {
   const { DatePicker } = useServices();
+  const { width } = useWindowDimensions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const ModalDatePicker = Platform.OS === 'android' ? DatePicker : DatePickerSheet;
 
@@ -53,7 +57,7 @@ export function DateField({ value, onChange, onClear, ...fieldProps }: DateField
         label={fieldProps.label}
         valueText={value && formatCalendarDate(value)}
         placeholder="Not set"
-        icon="calendar-outline"
+        icon={width < MIN_WIDTH_FOR_ICON ? undefined : 'calendar-outline'}
         isInvalid={!!fieldProps.error}
         onPress={openMenu}
       />

@@ -15,7 +15,7 @@ interface FieldButtonProps {
   /** Smaller text after `valueText`. */
   detail?: string;
   placeholder: string;
-  icon: IconName;
+  icon?: IconName;
   isInvalid?: boolean;
   onPress: () => void;
 }
@@ -54,7 +54,7 @@ export function FieldButton({
           {detail}
         </Text>
       )}
-      <Icon name={icon} size={18} color="textSecondary" />
+      {icon && <Icon name={icon} size={18} color="textSecondary" />}
     </Touchable>
   );
 }

@@ -35,13 +35,7 @@ export function SelectField<Value extends string>({
   const dropdownRef = useRef<IDropdownRef>(null);
   const selectedOption = options.find((option) => option.value === value);
   const items = useMemo(
-    () => [
-      { value: null, label: emptyLabel },
-      ...options.map((option) => ({
-        value: option.value,
-        label: joinDetails([option.label, option.detail]),
-      })),
-    ],
+    () => [{ value: null, label: emptyLabel, detail: undefined }, ...options],
     [options, emptyLabel],
   );
   type Item = (typeof items)[number];
@@ -59,7 +53,7 @@ export function SelectField<Value extends string>({
     showActionMenu({
       title: fieldProps.label,
       actions: items.map((item) => ({
-        label: item.label,
+        label: joinDetails([item.label, item.detail]),
         isSelected: item.value === value,
         onPress: () => selectItem(item),
       })),
@@ -97,11 +91,18 @@ export function SelectField<Value extends string>({
             ),
           }}
           renderItem={(item: Item) => (
-            <View accessible role="radio" aria-checked={item.value === value} style={styles.item}>
+            <View
+              accessible
+              role="radio"
+              aria-label={joinDetails([item.label, item.detail])}
+              aria-checked={item.value === value}
+              style={styles.item}
+            >
               <Text color={item.value === null ? 'textSecondary' : 'text'} style={styles.itemLabel}>
                 {item.label}
               </Text>
               {item.value === value && <Icon name="checkmark" size={20} color="primary" />}
+              {!!item.detail && <Text color="textSecondary">{item.detail}</Text>}
             </View>
           )}
         />
@@ -137,6 +138,7 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },

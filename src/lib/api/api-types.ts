@@ -7,7 +7,6 @@ export type Account = Schemas['Account'];
 export type AccountUpdate = Schemas['AccountUpdate'];
 export type Comment = Schemas['Comment'];
 export type CommentPage = Schemas['CommentPage'];
-export type ErrorBody = Schemas['ErrorBody'];
 export type ErrorCode = Schemas['ErrorCode'];
 export type LikeState = Schemas['LikeState'];
 export type MediaSize = Schemas['MediaSize'];

@@ -27,7 +27,7 @@ export function summarizeMedia(records: NotebookRecords, mediaIds: string[]): Me
       ...records.pieces.filter(isOwner).map(getNumberedTitle),
       ...records.materials.filter(isOwner).map(getMaterialName),
       ...records.recipes.filter(isOwner).map(getRecipeName),
-      ...records.inspirations.filter(isOwner).map(({ text }) => text ?? 'Inspiration'),
+      ...records.inspirations.filter(isOwner).map(({ text }) => text ?? 'Idea'),
     ],
   };
 }

@@ -2,14 +2,14 @@ import { z } from 'zod';
 
 import type { NotebookRecords } from './notebook-records';
 
-/** The kinds of content that users count. */
+/** The kinds of content that users count, as the nouns that they see. */
 export const CONTENT_KINDS = [
   'piece',
   'photo',
   'video',
   'material',
   'recipe',
-  'inspiration',
+  'idea',
   'folder',
   'layer',
   'reflection',
@@ -27,7 +27,7 @@ export function countContents(records: NotebookRecords): ContentCounts {
     video: records.media.length - photoCount,
     material: records.materials.length,
     recipe: records.recipes.length,
-    inspiration: records.inspirations.length,
+    idea: records.inspirations.length,
     folder: records.folders.length,
     layer: records.decorationLayers.length,
     reflection: records.reflections.length,
