@@ -41,13 +41,11 @@ test('the Feed', async ({ apiServer, launchDevice }) => {
   await clickButton(page, 'Back');
   await clickButton(card, 'Save post');
   await clickButton(card, /^\d+ comment/);
-  await captureScreen(page, 'post', 'Comments');
-  await page
-    .getByRole('heading', { name: 'Comments' })
-    .evaluate((heading) => heading.scrollIntoView());
   await captureScreen(page, 'post-comments', 'Comments');
   await clickButton(page, /^(View photo|Photo 1 of)/);
   await captureScreen(page, 'post-photos');
+  await clickButton(page, 'Close');
+  await captureScreen(page, 'post', 'How it was made');
   await page.goto('/library');
   await clickControl(page, 'radio', 'Inspiration');
   await captureScreen(page, 'inspirations-saved-posts', 'Saved from the Feed');

@@ -58,13 +58,20 @@ test('Piece Detail', async ({ page }) => {
   await clickButton(page, 'Close');
   await clickControl(page, 'tab', /^Glazed/);
   await clickButton(page, /^Firing cone:/);
-  await captureScreen(page, 'cone-picker', /^10 · /);
+  await captureScreen(page, 'cone-picker', '1285');
   await clickControl(page, 'radio', /^10 · /);
   await captureScreen(page, 'piece-cone-warning', 'is rated to cone');
   await clickButton(page, /^Layer 1:/);
   await fillInput(page, 'Coats', '0');
   await clickButton(page, 'Save');
   await captureScreen(page, 'layer-editor-error', 'Coats');
+});
+
+test('a piece in a batch', async ({ page }) => {
+  await page.getByRole('searchbox').fill('#25');
+  await clickButton(page, /^Market mug, #25/);
+  await clickControl(page, 'tab', /^Formed/);
+  await captureScreen(page, 'piece-in-progress', 'should finish about');
 });
 
 test('the camera and the viewer', async ({ page }) => {
