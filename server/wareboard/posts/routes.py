@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint, EmptySchema
+from flask import Response, jsonify
 
 from wareboard.authentication import MEMBER, get_caller, token_auth
 from wareboard.errors import ApiError
@@ -24,9 +25,11 @@ blueprint = APIBlueprint("posts", __name__)
 @blueprint.auth_required(token_auth, roles=[MEMBER])
 @blueprint.input(PostQuery, location="query")
 @blueprint.output(PostPage)
-def list_posts(query_data: PostQuery) -> PostPage:
+def list_posts(query_data: PostQuery) -> Response:
     """List the posts that match all given filters, newest first."""
-    return PostPage.model_validate(fetch_feed_page(query_data, get_caller().account_id))
+    page = PostPage.model_validate(fetch_feed_page(query_data, get_caller().account_id))
+    # APIFlask would convert a returned model to dictionaries before encoding it.
+    return jsonify(page)
 
 
 @blueprint.post("/posts")

@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from typing import Any, TypedDict
 
-from sqlalchemy import BigInteger, Integer, Select, SQLColumnExpression, bindparam
+from sqlalchemy import BigInteger, Integer, Select, SQLColumnExpression, bindparam, select
 
 from wareboard.extensions import db
 from wareboard.schemas.base import PageQuery
@@ -24,9 +24,11 @@ class RowPage(TypedDict):
 
 
 def paginate_descending(statement: AnySelect, sort_key: SQLColumnExpression[int]) -> AnySelect:
+    # A subquery hides the value from the planner, which then reuses one plan for every cursor.
+    cursor = select(DESCENDING_CURSOR).scalar_subquery()
     return (
         statement.add_columns(sort_key.label("sort_key"))
-        .where(sort_key < DESCENDING_CURSOR)
+        .where(sort_key < cursor)
         .order_by(sort_key.desc())
         .limit(ROW_LIMIT)
     )
