@@ -1,3 +1,4 @@
+import { stageColors } from '@/components/ui/theme';
 import {
   folders,
   inspirations,
@@ -7,7 +8,6 @@ import {
   type Media,
 } from '@/lib/database/schema';
 import { createTimestamps } from '@/lib/database/timestamps';
-import { stageColors } from '@/components/ui/theme';
 import { getPotShapeName } from '@/lib/domain/pot-shape-name';
 import type { Stage } from '@/lib/domain/stages';
 import { reindexLibrary } from '@/lib/library-index/reindex-library';
