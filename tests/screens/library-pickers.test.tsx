@@ -76,6 +76,19 @@ describe('layer material field', () => {
       { recipeId: recipe.id, type: 'glaze' },
     ]);
   });
+
+  it('gives a saved name the type that is chosen afterward', async () => {
+    const piece = await createTestPiece(app.database);
+    await renderApp(app, `/pieces/${piece.id}/layers/new`);
+    await typeText('Material', 'White');
+    await pressButton('Save to library');
+    await screen.findByText('In your library');
+
+    await pressControl('radio', 'Slip');
+    await pressButton('Save');
+
+    expect(await readRows(materials)).toMatchObject([{ product: 'White', type: 'slip' }]);
+  });
 });
 
 describe('Glazed tab', () => {

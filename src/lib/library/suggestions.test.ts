@@ -27,6 +27,20 @@ describe('getSuggestions', () => {
     expect(await getNames('clay')).toEqual(['Buff']);
   });
 
+  it('offers a material with no type for a clay body', async () => {
+    await createTestMaterial(database, { product: 'Reclaim', type: null });
+
+    expect(await getNames('clay')).toEqual(['Buff', 'Reclaim']);
+  });
+
+  it('does not offer a material with no type for a clay body if a layer uses it', async () => {
+    const material = await createTestMaterial(database, { product: 'Shino', type: null });
+    const piece = await createTestPiece(database);
+    await createTestLayer(database, piece.id, { materialId: material.id });
+
+    expect(await getNames('clay')).toEqual(['Buff']);
+  });
+
   it('offers other materials and recipes for a layer', async () => {
     expect(await getNames('layer')).toEqual(['Celadon', 'Tenmoku']);
   });

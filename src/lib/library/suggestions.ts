@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, notExists, or, sql, type SQL } from 'drizzle-orm';
 
 import { containsEveryWord } from '@/lib/database/conditions';
 import type { Database, Executor } from '@/lib/database/database';
@@ -6,6 +6,7 @@ import {
   decorationLayers,
   layerIndex,
   libraryIndex,
+  materials,
   pieceIndex,
   pieces,
 } from '@/lib/database/schema';
@@ -45,7 +46,11 @@ export function getSuggestions(
     const fullNameKey = sql`coalesce(${libraryIndex.brandedNameKey}, ${libraryIndex.nameKey})`;
     const matches = await readChoices(
       executor,
-      and(suitsRole(role), containsEveryWord(fullNameKey, text)),
+      and(
+        suitsRole(role),
+        containsEveryWord(fullNameKey, text),
+        role === 'clay' ? excludeUntypedLayerMaterials(executor) : undefined,
+      ),
     );
     const candidates = [
       ...(await readRecentSuggestions(executor, role, text)),
@@ -63,6 +68,15 @@ export function getSuggestions(
 export function getSuggestionLabel({ name, choice }: Suggestion, items: Suggestion[]): string {
   const sameNameItems = items.filter((item) => normalizeText(item.name) === normalizeText(name));
   return sameNameItems.length > 1 && choice?.brand ? `${choice.brand} ${name}` : name;
+}
+
+/** A material that has no type and was picked for a layer is unlikely to be a clay. */
+function excludeUntypedLayerMaterials(executor: Executor): SQL | undefined {
+  const linkedLayers = executor
+    .select({ id: decorationLayers.id })
+    .from(decorationLayers)
+    .where(eq(decorationLayers.materialId, materials.id));
+  return or(isNotNull(materials.type), notExists(linkedLayers));
 }
 
 async function readRecentSuggestions(

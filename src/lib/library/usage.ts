@@ -56,6 +56,11 @@ function usesClay(id: string, nameKeys: string[]): SQL | undefined {
   return inArray(pieceIndex.pieceId, pickedIds);
 }
 
+export async function isUsedAsClay(executor: Executor, id: string): Promise<boolean> {
+  const nameKeys = await readNameKeys(executor, id);
+  return (await executor.$count(pieceIndex, usesClay(id, nameKeys.clay))) > 0;
+}
+
 /** A subquery for `columnName` of the layers on which one of `nameKeys` was typed. */
 export function selectTypedLayers(columnName: 'layerId' | 'pieceId', nameKeys: string[]): SQL {
   const query = new QueryBuilder()

@@ -1,4 +1,5 @@
 import { UserError } from '@/lib/errors/user-error';
+import { getMaterial } from '@/lib/materials/materials';
 import { createTestNotebook } from '@tests/support/test-database';
 import { createTestMaterial } from '@tests/support/test-library';
 import { createTestLayers, getLayerNames } from '@tests/support/test-piece-detail';
@@ -22,6 +23,23 @@ describe('addLayer', () => {
 
     expect(await getLayerNames(database, piece.id)).toEqual(['Wax', 'Clear', 'Luster']);
   });
+
+  it('does not write a material that has a type', async () => {
+    const material = await createTestMaterial(database, { product: 'White', type: 'glaze' });
+
+    await addLayer(notebook, piece.id, { materialId: material.id, type: 'slip' });
+
+    expect(await getMaterial(database, material.id)).toEqual(material);
+  });
+
+  it('does not set the type of a material that a piece uses as its clay body', async () => {
+    const material = await createTestMaterial(database, { product: 'Porcelain', type: null });
+    await createTestPiece(database, { clayBodyText: 'porcelain' });
+
+    await addLayer(notebook, piece.id, { materialId: material.id, type: 'slip' });
+
+    expect(await getMaterial(database, material.id)).toMatchObject({ type: null });
+  });
 });
 
 describe('updateLayer', () => {
@@ -31,6 +49,18 @@ describe('updateLayer', () => {
     await updateLayer(database, layers[1].id, { materialId: material.id, materialText: null });
 
     expect(await getLayerNames(database, piece.id)).toEqual(['Slip', 'Celadon', 'Clear']);
+  });
+
+  it('copies the type of the layer to a material that has none', async () => {
+    const material = await createTestMaterial(database, { product: 'White', type: null });
+
+    await updateLayer(database, layers[0].id, {
+      materialId: material.id,
+      materialText: null,
+      type: 'slip',
+    });
+
+    expect(await getMaterial(database, material.id)).toMatchObject({ type: 'slip' });
   });
 
   it('refuses a layer that does not exist', async () => {

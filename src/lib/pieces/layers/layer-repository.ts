@@ -4,6 +4,7 @@ import type { Database, Executor } from '@/lib/database/database';
 import { decorationLayers, layerIndex } from '@/lib/database/schema';
 import { createTimestamps, getNextUpdatedAt } from '@/lib/database/timestamps';
 import { UserError } from '@/lib/errors/user-error';
+import { fillMaterialType } from '@/lib/materials/materials';
 import type { Notebook } from '@/lib/notebook/notebook-context';
 import { reindexPieces } from '@/lib/piece-index/reindex-pieces';
 
@@ -43,6 +44,14 @@ export async function insertLayer(
   await transaction.insert(decorationLayers).values({ ...layer, order, ...createTimestamps() });
 }
 
+/** The editor saves a typed name to the library before the layer's type is chosen. */
+async function copyTypeToMaterial(
+  transaction: Executor,
+  { materialId, type }: LayerFields,
+): Promise<void> {
+  if (materialId && type) await fillMaterialType(transaction, materialId, type);
+}
+
 export function addLayer(
   { database, generateId }: Pick<Notebook, 'database' | 'generateId'>,
   pieceId: string,
@@ -50,6 +59,7 @@ export function addLayer(
 ): Promise<void> {
   return database.runTransaction(async (transaction) => {
     await insertLayer(transaction, { ...fields, id: generateId(), pieceId });
+    await copyTypeToMaterial(transaction, fields);
     await reindexPieces(transaction, [pieceId]);
   });
 }
@@ -66,6 +76,7 @@ export function updateLayer(
       .where(eq(decorationLayers.id, layerId))
       .returning();
     if (!layer) throw new UserError(`layer ${layerId} does not exist`, 'This layer was deleted.');
+    await copyTypeToMaterial(transaction, fields);
     await reindexPieces(transaction, [layer.pieceId]);
   });
 }
