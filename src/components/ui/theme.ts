@@ -56,6 +56,8 @@ export const stageColors: Record<Stage, string> = {
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radii = { input: 12, card: 16, sheet: 24, pill: 999 };
 export const MIN_TOUCH_SIZE = 48;
+/** The bottom padding that lets the last control of a scroll view move above a toast. */
+export const TOAST_INSET = 72;
 
 /** iOS scales text up to 357%, at which a header and a footer would leave no space for content. */
 export const MAX_FONT_SCALE = 2;

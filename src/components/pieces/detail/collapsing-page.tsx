@@ -12,7 +12,7 @@ import {
 } from 'react-native-reanimated';
 
 import { ScreenScrollView } from '@/components/ui/screen';
-import { spacing } from '@/components/ui/theme';
+import { spacing, TOAST_INSET } from '@/components/ui/theme';
 
 /** Scroll offsets are rounded to physical pixels. */
 const OFFSET_TOLERANCE = 1;
@@ -69,6 +69,7 @@ export function CollapsingPage({
           // Even a short page can scroll the header away.
           minHeight: viewportHeight + headerHeight,
           paddingTop: headerHeight + tabBarHeight + spacing.md,
+          paddingBottom: TOAST_INSET,
           gap: spacing.md,
         }}
       >

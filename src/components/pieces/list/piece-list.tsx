@@ -3,15 +3,12 @@ import { useScrollToTop } from 'expo-router';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/components/ui/theme';
+import { spacing, TOAST_INSET } from '@/components/ui/theme';
 import type { PieceCardData } from '@/lib/pieces/list/piece-cards';
 import type { PieceSelection } from '@/lib/pieces/list/use-piece-selection';
 import { useToday } from '@/lib/pieces/list/use-today';
 
 import { PieceCard } from './piece-card';
-
-// Lets the last card's Advance button scroll clear of a toast.
-const BOTTOM_PADDING = 72;
 
 interface PieceListProps {
   cards: readonly PieceCardData[];
@@ -67,5 +64,5 @@ export function PieceList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: BOTTOM_PADDING },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: TOAST_INSET },
 });
