@@ -5,7 +5,7 @@ import { screen } from 'expo-router/testing-library';
 import { createPickedFile } from '@dev/fakes/backup/node-pickers';
 import { buildFullRecords, buildPiece } from '@tests/support/backup-records';
 import { writeZipEntries } from '@tests/support/backup-zipfile';
-import { pressButton, pressControl } from '@tests/support/interactions';
+import { pressButton, pressControl, typeText } from '@tests/support/interactions';
 import { createTestApp, renderApp } from '@tests/support/render-app';
 import {
   exportRecords,
@@ -71,6 +71,19 @@ describe('Import', () => {
     await pressButton('Merge into my notebook');
 
     expect(await screen.findByText(/^1 piece, 2 photos, 1 video, 2 materials/)).toBeOnTheScreen();
+  });
+
+  it('opens the Notebook without the search that preceded the import', async () => {
+    await pressButton('Back');
+    await typeText('Search pieces', 'vase');
+    await pressControl('tab', 'Account');
+    await pressButton(/^Backup/);
+    await chooseFile(archivePath);
+    await pressButton('Merge into my notebook');
+
+    await pressButton('Open my notebook');
+
+    expect(await screen.findByRole('checkbox', { name: 'All 3' })).toBeChecked();
   });
 
   it('names the pieces that Replace would remove or move back', async () => {

@@ -10,10 +10,13 @@ import { TabHeader } from '@/components/ui/screen-header';
 import { useHasPieces } from '@/lib/pieces/list/use-piece-list';
 
 export default function NotebookRoute(): ReactNode {
-  const { folderId = null } = useLocalSearchParams<{ folderId?: string }>();
+  const { folderId = null, resetKey } = useLocalSearchParams<{
+    folderId?: string;
+    resetKey?: string;
+  }>();
   const hasPiecesQuery = useHasPieces();
 
-  if (hasPiecesQuery.data) return <PieceBrowser folderId={folderId} />;
+  if (hasPiecesQuery.data) return <PieceBrowser key={resetKey} folderId={folderId} />;
   return (
     <Screen header={<TabHeader title="Notebook" actions={<FoldersButton isLastAction />} />}>
       <QueryView query={hasPiecesQuery}>{() => <EmptyNotebook folderId={folderId} />}</QueryView>

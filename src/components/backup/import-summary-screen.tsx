@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { openUnfilteredNotebook } from '@/components/pieces/list/notebook-routes';
 import { Button } from '@/components/ui/button';
 import { ListGroup, ListRow } from '@/components/ui/list';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
@@ -32,7 +32,7 @@ export function ImportSummaryScreen({ effects, preview }: ImportSummaryScreenPro
   return (
     <Screen
       header={<ScreenHeader title="Import" />}
-      footer={<Button label="Open my notebook" onPress={() => router.dismissTo('/')} />}
+      footer={<Button label="Open my notebook" onPress={openUnfilteredNotebook} />}
     >
       <ScreenScrollView contentContainerStyle={{ justifyContent: 'center' }}>
         <OutcomeHeading
