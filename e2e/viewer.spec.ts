@@ -10,7 +10,7 @@ const STEP_DURATION_S = 0.01;
 test.use({ hasTouch: true });
 
 /** Moves one finger for each `[start, end]` pair in `paths`, all at once. */
-async function moveFingers(page, paths) {
+async function moveTouchPoints(page, paths) {
   const session = await page.context().newCDPSession(page);
   // Explicit timestamps make the velocity independent of the machine's load.
   const startTimeS = Date.now() / 1000;
@@ -43,13 +43,13 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('a swipe shows the next photo', async ({ page }) => {
-  await moveFingers(page, [[getPoint(160), getPoint(-160)]]);
+  await moveTouchPoints(page, [[getPoint(160), getPoint(-160)]]);
 
   await expect(page.getByRole('heading', { name: '2 of 2' })).toBeVisible();
 });
 
 test('a pinch enlarges the photo', async ({ page }) => {
-  await moveFingers(page, [
+  await moveTouchPoints(page, [
     [getPoint(-40), getPoint(-160)],
     [getPoint(40), getPoint(160)],
   ]);
@@ -60,7 +60,7 @@ test('a pinch enlarges the photo', async ({ page }) => {
 });
 
 test('a drag down goes back one screen', async ({ page }) => {
-  await moveFingers(page, [[CENTER, getPoint(0, 300)]]);
+  await moveTouchPoints(page, [[CENTER, getPoint(0, 300)]]);
 
   await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
 });

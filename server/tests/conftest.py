@@ -66,11 +66,11 @@ def create_other_app(settings):
     """Creates another instance on the same database, with some settings overridden."""
     apps = []
 
-    def create(**overrides):
+    def create_instance(**overrides):
         apps.append(create_app(settings.model_copy(update=overrides), FakeMailSender()))
         return apps[-1]
 
-    yield create
+    yield create_instance
     for other_app in apps:
         with other_app.app_context():
             db.engine.dispose()
@@ -81,7 +81,7 @@ def create_member(app):
     """Creates an account and returns a client that is signed in to it."""
     numbers = count(1)
 
-    def create(**flags):
+    def create_client(**flags):
         number = next(numbers)
         account = Account(email=f"user{number}@example.com", display_name=f"Name {number}", **flags)
         with app.app_context():
@@ -94,7 +94,7 @@ def create_member(app):
         client.email = account.email
         return client
 
-    return create
+    return create_client
 
 
 @pytest.fixture
@@ -146,11 +146,11 @@ def start_smtp_server(smtp_port):
     """Starts a real SMTP server on `smtp_port` and returns its inbox."""
     with ExitStack() as stack:
 
-        def start(**options):
+        def start_server(**options):
             inbox = SmtpInbox()
             controller = Controller(inbox, "127.0.0.1", smtp_port, ready_timeout=30, **options)
             controller.start()
             stack.callback(controller.stop)
             return inbox
 
-        yield start
+        yield start_server

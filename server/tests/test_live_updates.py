@@ -51,7 +51,7 @@ def open_socket(api_url):
 def receive_events(app):
     """Returns the events that a socket has received since the previous call."""
 
-    def receive(socket):
+    def receive_until_sentinel(socket):
         # Events arrive in commit order, and those of a hidden post reach only its author.
         sentinel = Post(id=uuid4(), author_id=socket.account_id, hidden=True)
         with app.app_context():
@@ -62,12 +62,12 @@ def receive_events(app):
             events.append(json.loads(packet.removeprefix(EVENT)))
         return events
 
-    return receive
+    return receive_until_sentinel
 
 
 @pytest.fixture
 def connect_socket(open_socket, receive_events):
-    def connect(client, **options):
+    def connect_client(client, **options):
         socket = open_socket({"token": client.token}, **options)
         assert socket.recv().startswith(CONNECT)
         socket.account_id = client.account_id
@@ -75,7 +75,7 @@ def connect_socket(open_socket, receive_events):
         receive_events(socket)
         return socket
 
-    return connect
+    return connect_client
 
 
 def build_event(name, post):

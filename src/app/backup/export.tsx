@@ -13,8 +13,8 @@ import { navigateBack } from '@/lib/navigation/navigate-back';
 export default function ExportRoute(): ReactNode {
   const parameters = useLocalSearchParams<{ destination?: string }>();
   const destination = parameters.destination === 'share' ? 'share' : 'file';
-  const { start, running, result, error } = useExportBackup();
-  const startExport = (): void => start(destination);
+  const { startTask, running, result, error } = useExportBackup();
+  const startExport = (): void => startTask(destination);
 
   const startOnMount = useEffectEvent(startExport);
   useEffect(() => startOnMount(), []);

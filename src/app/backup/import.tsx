@@ -15,7 +15,7 @@ export default function ImportRoute(): ReactNode {
 
   function chooseFile(): void {
     commit.reset();
-    preparation.start();
+    preparation.startTask();
   }
 
   const chooseFileOnMount = useEffectEvent(chooseFile);
@@ -49,7 +49,7 @@ export default function ImportRoute(): ReactNode {
   return (
     <ImportPreviewScreen
       preview={prepared.preview}
-      onConfirm={(mode) => commit.start({ ...prepared, mode })}
+      onConfirm={(mode) => commit.startTask({ ...prepared, mode })}
     />
   );
 }

@@ -28,7 +28,7 @@ export function BackupProgressScreen({
   direction,
   title,
   steps,
-  task: { progress, isCanceling, cancel },
+  task: { progress, isCanceling, cancelTask },
 }: BackupProgressScreenProps): ReactNode {
   // On Android, deactivation rejects if the activity was destroyed meanwhile.
   useKeepAwake('backup', { suppressDeactivateWarnings: true });
@@ -39,7 +39,7 @@ export function BackupProgressScreen({
       message: 'Your notebook stays just as it is.',
       confirmLabel: 'Stop',
       cancelLabel: 'Keep going',
-      onConfirm: cancel,
+      onConfirm: cancelTask,
     }),
   );
   // The question is void once the task ends.
@@ -63,7 +63,7 @@ export function BackupProgressScreen({
           variant="neutral"
           label={isCanceling ? 'Stopping' : 'Cancel'}
           isLoading={isCanceling}
-          onPress={cancel}
+          onPress={cancelTask}
         />
       </ScreenScrollView>
     </Screen>

@@ -21,15 +21,15 @@ export interface CardListProps<Item> {
 
 /** A server list with infinite scroll, pull to refresh, and loading, empty and offline states. */
 export function CardList<Item extends { id: string }>({
-  list: { query, refresh, loadNextPage },
+  list: { query, refreshList, loadNextPage },
   renderItem,
   header,
   emptyState,
   ref,
 }: CardListProps<Item>): ReactNode {
-  const refreshControl = useRefreshControl(refresh);
+  const refreshControl = useRefreshControl(refreshList);
   const { listKey, trackScroll } = useTopAnchor(query.data?.[0]?.id);
-  const retryRefresh = (): void => void refresh();
+  const retryRefresh = (): void => void refreshList();
 
   if (!query.data?.length && !query.hasNextPage) {
     return (

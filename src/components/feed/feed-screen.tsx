@@ -39,7 +39,7 @@ export function FeedScreen(): ReactNode {
 
   function showNewPosts(): void {
     listRef.current?.scrollToTop({ animated: false });
-    void feed.refresh();
+    void feed.refreshList();
   }
 
   return (

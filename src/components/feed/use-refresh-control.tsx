@@ -5,14 +5,14 @@ import { useColors } from '@/components/ui/theme';
 
 /** Returns a pull-to-refresh control that spins only for a refresh that the user started. */
 export function useRefreshControl(
-  refresh: () => Promise<unknown>,
+  refreshList: () => Promise<unknown>,
 ): ReactElement<RefreshControlProps> {
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   function startRefresh(): void {
     setIsRefreshing(true);
-    void refresh().finally(() => setIsRefreshing(false));
+    void refreshList().finally(() => setIsRefreshing(false));
   }
 
   return (

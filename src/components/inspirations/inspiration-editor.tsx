@@ -19,7 +19,7 @@ import { hasTag, toggleTag } from '@/lib/inspirations/tags';
 import { useTagCounts } from '@/lib/inspirations/use-inspirations';
 import { removeDuplicateNames } from '@/lib/library/name-lists';
 
-const STARTER_TAGS = ['forms', 'glaze', 'surface', 'technique', 'firing'];
+const DEFAULT_TAGS = ['forms', 'glaze', 'surface', 'technique', 'firing'];
 const MAX_SUGGESTED_TAG_COUNT = 12;
 
 /** Edits `inspiration`, or creates one if it is null. */
@@ -37,7 +37,7 @@ export function InspirationEditor({ inspiration }: { inspiration: Inspiration | 
   });
   const tagsText = useWatch({ control, name: 'tags' });
   const usedTags = useTagCounts().map(({ tag }) => tag);
-  const suggestedTags = removeDuplicateNames([...usedTags, ...STARTER_TAGS]).slice(
+  const suggestedTags = removeDuplicateNames([...usedTags, ...DEFAULT_TAGS]).slice(
     0,
     MAX_SUGGESTED_TAG_COUNT,
   );

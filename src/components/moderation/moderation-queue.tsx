@@ -48,7 +48,7 @@ export function ModerationQueue(): ReactNode {
             variant="tonal"
             label="Check again"
             isLoading={list.query.isRefetching}
-            onPress={() => void list.refresh()}
+            onPress={() => void list.refreshList()}
           />
         </EmptyState>
       }

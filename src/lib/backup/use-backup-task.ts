@@ -15,14 +15,14 @@ export interface BackupProgress {
 export interface RunningTask {
   progress: BackupProgress;
   isCanceling: boolean;
-  cancel: () => void;
+  cancelTask: () => void;
 }
 
 export interface BackupTaskState<Variables, Result> {
-  start: (variables: Variables) => void;
+  startTask: (variables: Variables) => void;
   /** Clears `result` and `error`. */
   reset: () => void;
-  /** True from `start` until the task settles, including while a picker is open. */
+  /** True from `startTask` until the task settles, including while a picker is open. */
   isPending: boolean;
   /** Null until the task reports its first step, and after it settles. */
   running: RunningTask | null;
@@ -60,7 +60,7 @@ export function useBackupTask<Variables, Result>(
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  function start(variables: Variables): void {
+  function startTask(variables: Variables): void {
     if (controllerRef.current) return;
     controllerRef.current = new AbortController();
     setStep(null);
@@ -68,11 +68,12 @@ export function useBackupTask<Variables, Result>(
     mutate({ variables, signal: controllerRef.current.signal });
   }
 
-  function cancel(): void {
+  function cancelTask(): void {
     setIsCanceling(true);
     controllerRef.current?.abort();
   }
 
-  const running = isPending && step ? { progress: { step, percent }, isCanceling, cancel } : null;
-  return { start, reset, isPending, running, result: data, error };
+  const running =
+    isPending && step ? { progress: { step, percent }, isCanceling, cancelTask } : null;
+  return { startTask, reset, isPending, running, result: data, error };
 }

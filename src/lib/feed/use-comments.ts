@@ -40,7 +40,7 @@ export function useComments(postId: string): CommentThread {
 
   async function refreshPostAndComments(): Promise<void> {
     // `list.query.error` reports a failure.
-    await Promise.allSettled([fetchPost(session, postId), list.refresh()]);
+    await Promise.allSettled([fetchPost(session, postId), list.refreshList()]);
   }
 
   async function sendComment(body: string): Promise<void> {
@@ -76,7 +76,7 @@ export function useComments(postId: string): CommentThread {
   const comments = [...loadedComments, ...appendedComments];
   return {
     ...list,
-    refresh: refreshPostAndComments,
+    refreshList: refreshPostAndComments,
     comments,
     loadNextPage,
     sendComment,

@@ -11,7 +11,7 @@ import type { Page } from '@/lib/database/page';
 export interface PagedList<Item> {
   query: UseInfiniteQueryResult<Item[]>;
   /** Replaces all pages with a new first page. A failure keeps them and sets `query.error`. */
-  refresh: () => Promise<void>;
+  refreshList: () => Promise<void>;
   loadNextPage: () => void;
 }
 
@@ -22,7 +22,7 @@ export function usePagedList<Item>(
   const { queryClient } = useSession();
   const query = useInfiniteQuery(options, queryClient);
 
-  async function refresh(): Promise<void> {
+  async function refreshList(): Promise<void> {
     // Otherwise the call below would join a request for the next page.
     await queryClient.cancelQueries({ queryKey: options.queryKey });
     await Promise.allSettled([queryClient.infiniteQuery({ ...options, pages: 1 })]);
@@ -32,5 +32,5 @@ export function usePagedList<Item>(
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   }
 
-  return { query, refresh, loadNextPage };
+  return { query, refreshList, loadNextPage };
 }

@@ -8,7 +8,7 @@ import { getMaterialName, getRecipeName } from '@/lib/domain/display-names';
 import type { MaterialType } from '@/lib/domain/material-types';
 import { normalizeText } from '@/lib/text/normalize-text';
 
-import { isIndexRowOf, selectNewestPhoto, suitsRole, type MaterialRole } from './library-sql';
+import { isIndexRowOf, selectNewestPhoto, matchesRole, type MaterialRole } from './library-sql';
 import { readOffsetPage, type OffsetPage } from './offset-page';
 
 /** Identifies a record that a piece can use. */
@@ -31,7 +31,7 @@ export function listChoices(
   { role, search }: { role: MaterialRole; search: string },
   cursor: number | null = null,
 ): Promise<OffsetPage<LibraryChoice>> {
-  const condition = and(suitsRole(role), containsEveryWord(libraryIndex.searchText, search));
+  const condition = and(matchesRole(role), containsEveryWord(libraryIndex.searchText, search));
   return database.runQuery((executor) => readChoices(executor, condition, cursor));
 }
 
@@ -51,7 +51,7 @@ export async function findChoicesByName(
 ): Promise<LibraryChoice[]> {
   const key = normalizeText(name);
   const hasName = or(eq(libraryIndex.nameKey, key), eq(libraryIndex.brandedNameKey, key));
-  return (await readChoices(executor, and(hasName, suitsRole(role)))).items;
+  return (await readChoices(executor, and(hasName, matchesRole(role)))).items;
 }
 
 export async function readChoices(

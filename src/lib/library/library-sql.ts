@@ -17,7 +17,7 @@ export function isIndexRowOf(kind: LibraryKind): SQL | undefined {
 }
 
 /** Matches the records that suit `role`, in a query that left-joins `materials` to `libraryIndex`. */
-export function suitsRole(role: MaterialRole): SQL | undefined {
+export function matchesRole(role: MaterialRole): SQL | undefined {
   return role === 'clay'
     ? and(eq(libraryIndex.kind, 'material'), or(isNull(materials.type), eq(materials.type, 'clay')))
     : and(

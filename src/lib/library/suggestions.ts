@@ -13,7 +13,7 @@ import {
 import { normalizeText } from '@/lib/text/normalize-text';
 
 import { findChoicesByName, readChoices, type LibraryChoice } from './choices';
-import { suitsRole, type MaterialRole } from './library-sql';
+import { matchesRole, type MaterialRole } from './library-sql';
 
 const RECENT_USE_COUNT = 200;
 const MAX_SUGGESTION_COUNT = 10;
@@ -47,7 +47,7 @@ export function getSuggestions(
     const matches = await readChoices(
       executor,
       and(
-        suitsRole(role),
+        matchesRole(role),
         containsEveryWord(fullNameKey, text),
         role === 'clay' ? excludeUntypedLayerMaterials(executor) : undefined,
       ),
@@ -96,7 +96,7 @@ async function readRecentSuggestions(
     executor,
     or(
       inArray(libraryIndex.recordId, pickedIds),
-      and(inArray(libraryIndex.nameKey, typedKeys), suitsRole(role)),
+      and(inArray(libraryIndex.nameKey, typedKeys), matchesRole(role)),
     ),
   );
 

@@ -12,7 +12,7 @@ import {
 } from '@/lib/database/schema';
 
 import type { LibraryReference } from './choices';
-import { isIndexRowOf, suitsRole, type MaterialRole } from './library-sql';
+import { isIndexRowOf, matchesRole, type MaterialRole } from './library-sql';
 import { isLayerLinkedTo } from './linked-pieces';
 
 /** For each role, the normalized names that refer to a record when they are typed. */
@@ -24,7 +24,7 @@ export async function readNameKeys(executor: Executor, id: string): Promise<Name
       .select({ nameKey: libraryIndex.nameKey, brandedNameKey: libraryIndex.brandedNameKey })
       .from(libraryIndex)
       .leftJoin(materials, isIndexRowOf('material'))
-      .where(and(eq(libraryIndex.recordId, id), suitsRole(role)));
+      .where(and(eq(libraryIndex.recordId, id), matchesRole(role)));
     return rows.flatMap((row) => [row.nameKey, row.brandedNameKey]).filter((key) => key !== null);
   }
   return { clay: await readRoleKeys('clay'), layer: await readRoleKeys('layer') };

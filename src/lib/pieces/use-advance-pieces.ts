@@ -16,7 +16,7 @@ import {
 import { refreshCardsInPlace, restoreCards } from './list/card-cache';
 
 interface AdvanceAction {
-  advance: (pieceIds: readonly string[]) => void;
+  startAdvance: (pieceIds: readonly string[]) => void;
   /** True for `DOUBLE_TAP_INTERVAL_MS` after a call, so that a double tap advances once. */
   isDisabled: boolean;
 }
@@ -51,7 +51,7 @@ export function useAdvancePieces(): AdvanceAction {
     return () => clearTimeout(timeout);
   }, [isThrottled]);
 
-  function advance(pieceIds: readonly string[]): void {
+  function startAdvance(pieceIds: readonly string[]): void {
     if (isThrottledRef.current) return;
     isThrottledRef.current = true;
     setIsThrottled(true);
@@ -60,7 +60,7 @@ export function useAdvancePieces(): AdvanceAction {
     advanceMutation.mutate(pieceIds);
   }
 
-  return { advance, isDisabled: isThrottled || advanceMutation.isPending };
+  return { startAdvance, isDisabled: isThrottled || advanceMutation.isPending };
 }
 
 function showAdvanceToast(result: AdvanceResult, undo: () => void): void {

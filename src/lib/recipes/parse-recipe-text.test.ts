@@ -123,7 +123,7 @@ describe('names', () => {
     });
   });
 
-  it('reads an unfamiliar first line as an ingredient if the total needs it', () => {
+  it('reads an unrecognized first line as an ingredient if the total needs it', () => {
     expect(parseRecipeText('Mahavir 70\nSilica 30')).toMatchObject({
       name: null,
       lines: [buildBaseLine('Mahavir', 70), buildBaseLine('Silica', 30)],
@@ -156,11 +156,14 @@ describe('names', () => {
     ]);
   });
 
-  it.each([20, 25])('reads an unfamiliar last ingredient of %d in an incomplete base', (amount) => {
-    expect(parseRecipeText(`Feldspar 50\nSilica 30\nMahavir ${amount}`).lines.at(-1)).toEqual(
-      buildBaseLine('Mahavir', amount),
-    );
-  });
+  it.each([20, 25])(
+    'reads an unrecognized last ingredient of %d in an incomplete base',
+    (amount) => {
+      expect(parseRecipeText(`Feldspar 50\nSilica 30\nMahavir ${amount}`).lines.at(-1)).toEqual(
+        buildBaseLine('Mahavir', amount),
+      );
+    },
+  );
 
   it('reads a name that starts a one-line recipe', () => {
     expect(parseRecipeText('Clear: Feldspar 50, Silica 30, Whiting 20')).toMatchObject({

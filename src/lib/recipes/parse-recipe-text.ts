@@ -60,7 +60,7 @@ export function analyzeRecipeText(text: string): RecipeTextAnalysis {
       .filter((line, index) =>
         line.kind === 'cone'
           ? hasOtherCone(line, cones.value)
-          : !readLines.has(line) && (resemblesRow(line) || isBetweenRows(otherLines, index)),
+          : !readLines.has(line) && (isRowCandidate(line) || isBetweenRows(otherLines, index)),
       )
       .map(getNote),
   };
@@ -149,7 +149,7 @@ function isBetweenRows(lines: ClassifiedLine[], index: number): boolean {
   );
 }
 
-function resemblesRow({ kind, content }: ClassifiedLine): boolean {
+function isRowCandidate({ kind, content }: ClassifiedLine): boolean {
   if (kind !== 'text') return kind === 'row' || kind === 'total';
   const signs = [/\d/.test(content), isKnownMaterial(content), isPlausibleIngredient(content)];
   return signs.filter(Boolean).length >= 2;

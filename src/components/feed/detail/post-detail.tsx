@@ -29,7 +29,7 @@ interface PostDetailProps {
 export function PostDetail({ post, commentForm, startsAtComments }: PostDetailProps): ReactNode {
   const thread = useComments(post.id);
   const inputRef = useRef<TextInput>(null);
-  const refreshControl = useRefreshControl(thread.refresh);
+  const refreshControl = useRefreshControl(thread.refreshList);
   // The keyboard covers the list without resizing it.
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const { listRef, scrollToLastComment } = useCommentScroll(
@@ -48,7 +48,7 @@ export function PostDetail({ post, commentForm, startsAtComments }: PostDetailPr
     >
       <ConnectionBanner
         hasRefreshFailed={thread.query.isRefetchError}
-        onRetry={() => void thread.refresh()}
+        onRetry={() => void thread.refreshList()}
       />
       <FlashList
         ref={listRef}

@@ -48,7 +48,7 @@ export function PieceFooter({ piece }: { piece: Piece }): ReactNode {
 
 /** Advance, Resume for an abandoned piece, or Share for a completed one. */
 function MainAction({ piece }: { piece: Piece }): ReactNode {
-  const { advance, isDisabled } = useAdvancePieces();
+  const { startAdvance, isDisabled } = useAdvancePieces();
   const resumeMutation = useResumePiece(piece.id);
 
   switch (piece.status) {
@@ -71,7 +71,7 @@ function MainAction({ piece }: { piece: Piece }): ReactNode {
           label="Advance to next stage"
           trailingIcon="arrow-forward"
           disabled={isDisabled}
-          onPress={() => advance([piece.id])}
+          onPress={() => startAdvance([piece.id])}
         />
       );
   }

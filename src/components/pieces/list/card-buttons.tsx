@@ -12,7 +12,7 @@ import type { PieceCardData } from '@/lib/pieces/list/piece-cards';
 import { useAdvancePieces } from '@/lib/pieces/use-advance-pieces';
 
 export function AdvanceButton({ card }: { card: PieceCardData }): ReactNode {
-  const { advance, isDisabled } = useAdvancePieces();
+  const { startAdvance, isDisabled } = useAdvancePieces();
   // After the last Advance it stays while disabled, so that a double tap does not open the piece.
   if (!canAdvance(card) && !isDisabled) return null;
   const nextStage = getNextStage(card.stage) ?? card.stage;
@@ -23,7 +23,7 @@ export function AdvanceButton({ card }: { card: PieceCardData }): ReactNode {
       variant="tonal"
       size={22}
       disabled={isDisabled}
-      onPress={() => advance([card.id])}
+      onPress={() => startAdvance([card.id])}
     />
   );
 }

@@ -18,7 +18,7 @@ interface SelectionActionsProps {
 
 export function SelectionActions({ pieceIds, onDone }: SelectionActionsProps): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { advance, isDisabled: isAdvanceDisabled } = useAdvancePieces();
+  const { startAdvance, isDisabled: isAdvanceDisabled } = useAdvancePieces();
   const fileMutation = useFilePieces(onDone);
   const requestDeletion = useDeletePieces(onDone);
   const isEmpty = pieceIds.length === 0;
@@ -44,7 +44,7 @@ export function SelectionActions({ pieceIds, onDone }: SelectionActionsProps): R
         label="Advance"
         trailingIcon="arrow-forward"
         disabled={isEmpty || isAdvanceDisabled}
-        onPress={() => advance(pieceIds)}
+        onPress={() => startAdvance(pieceIds)}
         style={styles.advanceButton}
       />
       {isPickerOpen && (

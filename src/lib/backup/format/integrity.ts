@@ -13,14 +13,14 @@ type Reference = [field: string, target: EntityName, targetId: string | null];
 /** Describes the first wrong count, duplicate id, invalid file name or dangling reference, if any. */
 export function findIntegrityViolation(data: BackupData): string | null {
   return (
-    findWrongCount(data) ??
+    findCountMismatch(data) ??
     findDuplicateKey(data) ??
     findInvalidFileName(data) ??
     findDanglingReference(data)
   );
 }
 
-function findWrongCount(data: BackupData): string | null {
+function findCountMismatch(data: BackupData): string | null {
   const { counts } = data.manifest;
   const name = ENTITY_NAMES.find((entityName) => counts[entityName] !== data[entityName].length);
   return name ? `${name} has ${data[name].length} records, expected ${counts[name]}` : null;

@@ -2,8 +2,8 @@ import { MAX_RECIPE_LINE_COUNT } from '@/lib/library/limits';
 
 import { sumAmounts } from '../recipe-fields';
 import type { ClassifiedLine, Section } from './classify-lines';
-import { findRepeatedListStart, findStrayRows } from './stray-rows';
-import { isStrayNumber, isTotalCorrect, readTotals } from './total-line';
+import { findRepeatedListStart, findNonIngredientRows } from './non-ingredient-rows';
+import { isTooSmallForTotal, isTotalCorrect, readTotals } from './total-line';
 import { isKnownAdditive, isKnownMaterial } from './vocabulary';
 import { arePercentages, resolveValue, type WrittenUnit } from './written-amount';
 
@@ -30,7 +30,7 @@ export function readSections(lines: ClassifiedLine[]): Sections {
     .flatMap((line) => (line.kind === 'row' ? line.row.amount : []))
     .slice(0, MAX_RECIPE_LINE_COUNT);
   const impliedUnit = arePercentages(allAmounts) ? 'pct' : null;
-  const strayRows = findStrayRows(lines);
+  const nonIngredientRows = findNonIngredientRows(lines);
   const repeatedListStart = findRepeatedListStart(lines);
   // Up to a heading, a total or an additive marker, the text itself says where the base ends.
   const lastMarkerIndex = lines.map(isSectionMarker).lastIndexOf(true);
@@ -51,12 +51,12 @@ export function readSections(lines: ClassifiedLine[]): Sections {
     } else if (line.kind === 'total' && rows.length > 0) {
       const totals = readTotals(line.content, allAmounts);
       if (isTotalCorrect(totals, rows)) structureLines.push(line);
-      if (section === 'base' && !isStrayNumber(totals, rows)) section = 'additives';
+      if (section === 'base' && !isTooSmallForTotal(totals, rows)) section = 'additives';
     } else if (line.kind === 'text' && rows.length > 0) {
       const isSubtitle =
         isBaseComplete && !isKnownMaterial(line.content) && !lines[index + 1]?.additiveMarker;
       if (startsParagraph || isSubtitle || OTHER_HEADING.test(line.text)) section = 'other';
-    } else if (line.kind === 'row' && !strayRows.has(line)) {
+    } else if (line.kind === 'row' && !nonIngredientRows.has(line)) {
       if (section === 'other' || rows.length === MAX_RECIPE_LINE_COUNT) break;
       const { ingredient, isAdditive: hasAdditiveCell = false } = line.row;
       const { digits, unit } = line.row.amount;

@@ -69,8 +69,8 @@ function splitParentheses(content: string): { text: string; suffix: string } {
 function readTrailingRow(text: string, columnCount: number | null): WrittenRow | null {
   const { rest, amounts } = splitTrailingAmounts(text);
   if (columnCount === null && amounts.length > 1) return null;
-  const isLonePercentage = amounts.length === 1 && amounts[0]?.unit === 'pct';
-  const amountIndex = isLonePercentage ? 0 : amounts.length - (columnCount ?? 1);
+  const isSinglePercentage = amounts.length === 1 && amounts[0]?.unit === 'pct';
+  const amountIndex = isSinglePercentage ? 0 : amounts.length - (columnCount ?? 1);
   const amount = amounts[amountIndex];
   const nameNumbers = amounts.slice(0, amountIndex);
   if (!amount || nameNumbers.some(({ digits, unit }) => unit || !NAME_NUMBER.test(digits)))

@@ -25,6 +25,6 @@ export function isTotalCorrect(totals: number[], rows: Row[]): boolean {
 }
 
 /** A number well below the sum of `rows` is a page number, or an amount that lost its name. */
-export function isStrayNumber(totals: number[], rows: Row[]): boolean {
+export function isTooSmallForTotal(totals: number[], rows: Row[]): boolean {
   return totals.length > 0 && Math.max(...totals) < sumAmounts(rows) * MIN_TOTAL_RATIO;
 }

@@ -2,7 +2,7 @@ import type { ClassifiedLine } from './classify-lines';
 import { isKnownMaterial } from './vocabulary';
 import { findBaseLength } from './written-amount';
 
-const MIN_UNFAMILIAR_LIST_LENGTH = 3;
+const MIN_UNRECOGNIZED_LIST_LENGTH = 3;
 const MIN_REPEATED_NAME_COUNT = 2;
 /** Excludes round numbers, which are more often grams. */
 const YEAR = /^(?:19|20)(?!00|50)\d\d$/;
@@ -16,18 +16,18 @@ interface RowGroup {
 }
 
 /** Returns the rows that are not part of the ingredient list, such as "Jenny 2019". */
-export function findStrayRows(lines: ClassifiedLine[]): Set<ClassifiedLine> {
+export function findNonIngredientRows(lines: ClassifiedLine[]): Set<ClassifiedLine> {
   const groups = groupRows(lines);
   const isDoubleSpaced = groups.every((group) => group.lines.length === 1);
   const candidates = isDoubleSpaced
     ? groupRows(lines.filter(({ kind }) => kind !== 'blank'))
     : groups;
-  const strayGroups = candidates.filter((group) => !isIngredientList(group));
+  const nonIngredientGroups = candidates.filter((group) => !isIngredientList(group));
   // A recipe in another language has no known material and no known heading.
-  if (strayGroups.length === candidates.length) return new Set();
+  if (nonIngredientGroups.length === candidates.length) return new Set();
   const lists = candidates.filter(isIngredientList);
   return new Set([
-    ...strayGroups.flatMap((group) => group.lines),
+    ...nonIngredientGroups.flatMap((group) => group.lines),
     ...lists.flatMap(findTrailingRemarks),
   ]);
 }
@@ -43,7 +43,7 @@ export function findRepeatedListStart(lines: ClassifiedLine[]): ClassifiedLine |
   return repeatedList?.lines[0];
 }
 
-/** Returns the unfamiliar rows that end a list which is complete without them. */
+/** Returns the unrecognized rows that end a list which is complete without them. */
 function findTrailingRemarks({ lines }: RowGroup): RowLine[] {
   const lastIngredientIndex = lines.map(hasIngredientEvidence).lastIndexOf(true);
   if (lastIngredientIndex < 0) return [];
@@ -74,7 +74,7 @@ function isIngredientList({ previousKind, lines }: RowGroup): boolean {
   return (
     previousKind === 'heading' ||
     previousKind === 'header' ||
-    lines.length >= MIN_UNFAMILIAR_LIST_LENGTH ||
+    lines.length >= MIN_UNRECOGNIZED_LIST_LENGTH ||
     lines.some(hasIngredientEvidence)
   );
 }
