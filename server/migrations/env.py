@@ -6,7 +6,7 @@ from wareboard.extensions import db
 
 
 def is_application_object(name: str | None, object_type: str, _parent_names: object) -> bool:
-    """Excludes the tables that Celery's broker creates for itself."""
+    """Excludes the tables of Celery's broker, whose models belong to Kombu."""
     return not (object_type == "table" and name in ("kombu_message", "kombu_queue"))
 
 

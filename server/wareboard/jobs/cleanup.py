@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import delete, func, inspect, text
+from sqlalchemy import delete, func, text
 
 from wareboard.extensions import db
 from wareboard.models import AuthSession, Media, RateLimitCounter, SignInCode
@@ -24,7 +24,6 @@ def delete_expired_rows() -> None:
 
 
 def delete_consumed_broker_messages() -> None:
-    """The SQLAlchemy broker only marks a message as consumed. Other brokers have no table."""
-    if inspect(db.session.connection()).has_table("kombu_message"):
-        db.session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
-        db.session.commit()
+    """The SQLAlchemy broker only marks a message as consumed."""
+    db.session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
+    db.session.commit()
